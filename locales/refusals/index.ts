@@ -1,0 +1,25 @@
+import type { Strings } from '@/locales/strings';
+import { accountRefusals } from './accounts';
+import { inputRefusals } from './input';
+import { productRefusals } from './products';
+import { registerRefusals } from './registers';
+import { requestRefusals } from './requests';
+import { saleRefusals } from './sales';
+
+const tables = [
+  accountRefusals,
+  inputRefusals,
+  productRefusals,
+  registerRefusals,
+  requestRefusals,
+  saleRefusals,
+] as const;
+
+type KeysOf<Table> = Table extends Strings<infer Key> ? Key : never;
+export type RefusalCode = KeysOf<(typeof tables)[number]>;
+
+/** Shared by the server and the app, so that both word a refusal alike. */
+export const refusalStrings: Strings<RefusalCode> = {
+  en: Object.assign({}, ...tables.map((table) => table.en)),
+  tr: Object.assign({}, ...tables.map((table) => table.tr)),
+};
