@@ -1,0 +1,54 @@
+import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import { serializerCompiler } from 'fastify-type-provider-zod';
+import type { ZodType } from 'zod';
+import { CLOCK_HEADER } from '@/domain/contract/sync';
+import { notFound } from '@/domain/refusal';
+import { loadTokens, type Tokens } from './auth/tokens';
+import type { Clock, Database } from './db/database';
+import { sendError } from './http/errors';
+import { mount } from './http/mount';
+import type { Services } from './http/route';
+import { ROUTES } from './routes';
+import { serveNudges } from './sync/live';
+
+export interface AppOptions {
+  database: Database;
+  clock?: Clock;
+  tokens?: Tokens;
+  fastify?: FastifyServerOptions;
+}
+
+async function serveApi(api: FastifyInstance, services: Services): Promise<void> {
+  api.decorateRequest('actor', undefined);
+  api.setValidatorCompiler<ZodType>(({ schema }) => (input) => {
+    const result = schema.safeParse(input);
+    return result.success ? { value: result.data } : { error: result.error };
+  });
+  api.setSerializerCompiler(serializerCompiler);
+  api.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_, body, done) =>
+    done(null, body),
+  );
+  api.setErrorHandler(sendError);
+  api.setNotFoundHandler((request, reply) => sendError(notFound('route_not_found'), request, reply));
+  api.addHook('onRequest', (_, reply, done) => {
+    reply.header(CLOCK_HEADER, services.clock()).header('cache-control', 'no-store');
+    done();
+  });
+
+  api.get('/health', async () => ({ data: { ready: true } }));
+  for (const route of ROUTES) mount(api, route, services);
+  await serveNudges(api, services);
+}
+
+/** The API under /api. It owns neither the database nor a port. */
+export async function buildApp({
+  database,
+  clock = Date.now,
+  tokens,
+  fastify,
+}: AppOptions): Promise<FastifyInstance> {
+  const app = Fastify(fastify);
+  const services = { database, clock, tokens: tokens ?? (await loadTokens(database, clock)) };
+  void app.register((api) => serveApi(api, services), { prefix: '/api' });
+  return app;
+}

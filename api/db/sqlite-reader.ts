@@ -1,0 +1,43 @@
+import { createRequire } from 'node:module';
+import { Worker } from 'node:worker_threads';
+import { kyselyOver } from './sqlite-driver';
+import type { Db } from './tables';
+
+// Inline, so that it runs the same from source and from the bundled server.
+const READER_SOURCE = `
+  const { parentPort, workerData } = require('node:worker_threads');
+  const connection = new (require(workerData.driver))(workerData.file, { readonly: true });
+  parentPort.on('message', ({ sql, parameters }) => {
+    try {
+      const statement = connection.prepare(sql);
+      parentPort.postMessage({ rows: statement.reader ? statement.all(parameters) : (statement.run(parameters), []) });
+    } catch (error) {
+      parentPort.postMessage({ failure: error.message });
+    }
+  });
+`;
+
+/** A read-only connection on its own thread, started on first use, so that a long report holds up no sale. */
+export function backgroundReader(file: string): Db {
+  let worker: Worker | undefined;
+  let answer: ((reply: { rows?: unknown[]; failure?: string }) => void) | undefined;
+
+  function start(): Worker {
+    const driver = createRequire(import.meta.url).resolve('better-sqlite3');
+    return new Worker(READER_SOURCE, { eval: true, execArgv: [], workerData: { file, driver } })
+      .on('message', (reply) => answer?.(reply))
+      .on('error', (error) => {
+        worker = undefined;
+        answer?.({ failure: error.message });
+      });
+  }
+
+  return kyselyOver(
+    (sql, parameters) =>
+      new Promise((resolve, reject) => {
+        answer = ({ rows, failure }) => (rows ? resolve({ rows }) : reject(new Error(failure)));
+        (worker ??= start()).postMessage({ sql, parameters });
+      }),
+    () => worker?.terminate(),
+  );
+}

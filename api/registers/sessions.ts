@@ -1,0 +1,67 @@
+import type { Db, Tables } from '@/api/db/tables';
+import type { RegisterSession } from '@/domain/contract/registers';
+import { expectedCashOf, noCashFlows, SAFE_CATEGORY, type CashFlow, type CashFlows } from '@/domain/drawer';
+import { notFound } from '@/domain/refusal';
+
+const PAYMENT_FLOWS = { sale: 'cashSales', refund: 'cashRefunds', collection: 'cashCollections' } as const;
+
+export function flowOfEntry({ type, category }: Pick<Tables['cashEntries'], 'type' | 'category'>): CashFlow {
+  if (category === SAFE_CATEGORY) return type === 'income' ? 'fromSafe' : 'toSafe';
+  return type === 'income' ? 'cashIncome' : 'cashExpenses';
+}
+
+async function cashFlowsOf(db: Db, sessionIds: string[]): Promise<Map<string | null, CashFlows>> {
+  const flows = new Map<string | null, CashFlows>(sessionIds.map((id) => [id, noCashFlows()]));
+  const payments = await db
+    .selectFrom('payments')
+    .select((eb) => ['sessionId', 'kind', eb.fn.sum<number>('amount').as('amount')])
+    .where('sessionId', 'in', sessionIds)
+    .where('method', '=', 'cash')
+    .groupBy(['sessionId', 'method', 'kind'])
+    .execute();
+  for (const row of payments) flows.get(row.sessionId)![PAYMENT_FLOWS[row.kind]] += row.amount;
+
+  const entries = await db
+    .selectFrom('cashEntries')
+    .select((eb) => ['sessionId', 'type', 'category', eb.fn.sum<number>('amount').as('amount')])
+    .where('sessionId', 'in', sessionIds)
+    .where('method', '=', 'cash')
+    .groupBy(['sessionId', 'type', 'category'])
+    .execute();
+  for (const row of entries) flows.get(row.sessionId)![flowOfEntry(row)] += row.amount;
+  return flows;
+}
+
+/** Adds names and the drawer's sums. The sums are never stored, so a late record corrects them by itself. */
+export async function presentSessions(
+  db: Db,
+  rows: Tables['registerSessions'][],
+): Promise<RegisterSession[]> {
+  if (rows.length === 0) return [];
+  const flowsById = await cashFlowsOf(
+    db,
+    rows.map((row) => row.id),
+  );
+  const staff = await db.selectFrom('staff').select(['id', 'displayName']).execute();
+  const names = new Map<string | null, string>(staff.map((user) => [user.id, user.displayName]));
+
+  return rows.map((row) => {
+    const flows = flowsById.get(row.id)!;
+    const expectedCash = expectedCashOf(row.openingFloat, flows);
+    return {
+      ...row,
+      openedByName: names.get(row.openedBy) ?? '',
+      closedByName: names.get(row.closedBy) ?? null,
+      flows,
+      expectedCash,
+      difference: row.countedCash === null ? null : row.countedCash - expectedCash,
+    };
+  });
+}
+
+export async function loadSession(db: Db, id: string): Promise<RegisterSession> {
+  const rows = await db.selectFrom('registerSessions').selectAll().where('id', '=', id).execute();
+  const [session] = await presentSessions(db, rows);
+  if (!session) throw notFound('register_not_found');
+  return session;
+}

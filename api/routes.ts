@@ -1,0 +1,18 @@
+import { authRoutes } from './auth/routes';
+import type { Route } from './http/route';
+import { productRoutes } from './products/routes';
+import { registerRoutes } from './registers/routes';
+import { saleRoutes } from './sales/routes';
+import { staffRoutes } from './staff/routes';
+import { storeRoutes } from './stores/routes';
+import { syncRoutes } from './sync/routes';
+
+export const ROUTES: Route[] = [
+  ...authRoutes,
+  ...productRoutes,
+  ...registerRoutes,
+  ...saleRoutes,
+  ...staffRoutes,
+  ...storeRoutes,
+  ...syncRoutes,
+];

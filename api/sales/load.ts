@@ -1,0 +1,71 @@
+import type { Db, Tables } from '@/api/db/tables';
+import type { Sale } from '@/domain/contract/sales';
+import { notFound } from '@/domain/refusal';
+
+type Returned = Pick<Tables['refundLines'], 'position' | 'quantity'> & Pick<Tables['refunds'], 'kind'>;
+
+/** A sale's row never changes, so its status follows from its refunds. */
+export function presentSale(
+  sale: Tables['sales'],
+  lineRows: Tables['saleLines'][],
+  payments: Tables['payments'][],
+  returned: Returned[],
+): Sale {
+  const lines = lineRows.map((line) => ({ ...line, returnedQuantity: 0 }));
+  for (const { position, quantity } of returned) lines[position]!.returnedQuantity += quantity;
+
+  let status: Sale['status'] = 'returned_partial';
+  if (returned.length === 0) status = 'completed';
+  else if (returned.some((line) => line.kind === 'void')) status = 'voided';
+  else if (lines.every((line) => line.returnedQuantity === line.quantity)) status = 'returned';
+  return { ...sale, late: sale.late === 1, stalePrice: sale.stalePrice === 1, status, lines, payments };
+}
+
+function bySale<Row extends { saleId: string | null }>(rows: Row[]): (saleId: string) => Row[] {
+  const groups = new Map<string | null, Row[]>();
+  for (const row of rows) {
+    if (!groups.get(row.saleId)?.push(row)) groups.set(row.saleId, [row]);
+  }
+  return (saleId) => groups.get(saleId) ?? [];
+}
+
+export async function presentSales(db: Db, sales: Tables['sales'][]): Promise<Sale[]> {
+  if (sales.length === 0) return [];
+  const ids = sales.map((sale) => sale.id);
+  const lines = bySale(
+    await db
+      .selectFrom('saleLines')
+      .selectAll()
+      .where('saleId', 'in', ids)
+      .orderBy('saleId')
+      .orderBy('position')
+      .execute(),
+  );
+  const payments = bySale(
+    await db
+      .selectFrom('payments')
+      .selectAll()
+      .where('saleId', 'in', ids)
+      .where('kind', '=', 'sale')
+      .orderBy('id')
+      .execute(),
+  );
+  const returned = bySale(
+    await db
+      .selectFrom('refunds')
+      .innerJoin('refundLines', 'refundLines.refundId', 'refunds.id')
+      .select(['saleId', 'kind', 'position', 'quantity'])
+      .where('saleId', 'in', ids)
+      .execute(),
+  );
+  return sales.map((sale) => presentSale(sale, lines(sale.id), payments(sale.id), returned(sale.id)));
+}
+
+export async function loadSale(db: Db, id: string): Promise<Sale> {
+  const [sale] = await presentSales(
+    db,
+    await db.selectFrom('sales').selectAll().where('id', '=', id).execute(),
+  );
+  if (!sale) throw notFound('sale_not_found');
+  return sale;
+}
