@@ -1,0 +1,2 @@
+/** Phones use their system font. */
+export const fontFamily: string | undefined = undefined;

@@ -1,0 +1,5 @@
+export * from './colors';
+export * from './font';
+export * from './layout';
+export * from './metrics';
+export * from './styles';
