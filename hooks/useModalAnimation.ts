@@ -1,0 +1,5 @@
+import { useReducedMotion } from './useReducedMotion';
+
+export function useModalAnimation(): 'fade' | 'none' {
+  return useReducedMotion() ? 'none' : 'fade';
+}
