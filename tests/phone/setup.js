@@ -1,0 +1,15 @@
+/* global jest */
+require('@shopify/flash-list/jestSetup');
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+// Icons load their font after mounting, which would update state outside the test's steps.
+jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: async () => undefined }));
