@@ -1,0 +1,13 @@
+import { registersApi } from '@/domain/contract/registers';
+import type { Minor } from '@/domain/money';
+import { till } from '@/services/device';
+
+/** Works offline. If the register turns out to be open already, the till joins it and the user is told. */
+export async function openRegister(opening: {
+  clientRef: string;
+  storeId: string;
+  openingFloat: Minor;
+}): Promise<void> {
+  const body = { ...opening, openedAt: till.now() };
+  await till.queue.addAndAwait(till.itemFor('register', registersApi.open, { body }, opening.openingFloat));
+}

@@ -1,0 +1,33 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getRandomValues } from 'expo-crypto';
+import { v4 } from 'uuid';
+import { createStore } from 'zustand/vanilla';
+import type { Language } from '@/locales/strings';
+import { defaultServerAddress } from './server-address';
+import { bulkStore } from './storage/bulk';
+import { vault } from './storage/vault';
+import { createTill } from './till';
+
+/** The user's choices that requests depend on. The stores keep it current. */
+export const deviceSettings = createStore<{ serverAddress: string; language: Language }>(() => ({
+  serverAddress: defaultServerAddress,
+  language: 'en',
+}));
+
+/** This device's till. */
+export const till = createTill({
+  keyValue: AsyncStorage,
+  vault,
+  bulk: bulkStore,
+  fetch: (input, init) => fetch(input, init),
+  openSocket: (url) => new WebSocket(url),
+  deviceTime: () => Date.now(),
+  // Browsers withhold randomUUID over plain HTTP, but not getRandomValues.
+  newId: () => v4({ random: getRandomValues(new Uint8Array(16)) }),
+  later(task, delayMs) {
+    const timer = setTimeout(task, delayMs);
+    return () => clearTimeout(timer);
+  },
+  serverAddress: () => deviceSettings.getState().serverAddress,
+  language: () => deviceSettings.getState().language,
+});
