@@ -1,4 +1,4 @@
-import { setTimeout } from 'node:timers';
+import { setTimeout as pause } from 'node:timers/promises';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { exact } from '@/domain/fixed-point';
@@ -34,7 +34,9 @@ export function postgresEngine(connectionString: string): Engine {
       .on('notification', ({ payload }) => listener(payload ?? ''))
       .on('error', () => undefined)
       .once('end', () =>
-        setTimeout(() => listen(listener).catch(() => undefined), RELISTEN_DELAY_MS).unref(),
+        pause(RELISTEN_DELAY_MS, listener, { ref: false })
+          .then(listen)
+          .catch(() => undefined),
       );
     await client.connect();
     await client.query(`listen ${CHANNEL}`);

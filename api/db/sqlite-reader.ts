@@ -1,4 +1,3 @@
-import { createRequire } from 'node:module';
 import { Worker } from 'node:worker_threads';
 import { kyselyOver } from './sqlite-driver';
 import type { Db } from './tables';
@@ -23,7 +22,7 @@ export function backgroundReader(file: string): Db {
   let answer: ((reply: { rows?: unknown[]; failure?: string }) => void) | undefined;
 
   function start(): Worker {
-    const driver = createRequire(import.meta.url).resolve('better-sqlite3');
+    const driver = require.resolve('better-sqlite3');
     return new Worker(READER_SOURCE, { eval: true, execArgv: [], workerData: { file, driver } })
       .on('message', (reply) => answer?.(reply))
       .on('error', (error) => {

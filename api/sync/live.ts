@@ -1,4 +1,3 @@
-import { clearInterval, clearTimeout, setInterval, setTimeout } from 'node:timers';
 import websocket, { type WebSocket } from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
 import { authenticate, requireStore } from '@/api/auth/actor';
@@ -30,7 +29,7 @@ export async function serveNudges(api: FastifyInstance, services: Services): Pro
       const again = resting.get(topic)?.again;
       resting.delete(topic);
       if (again) nudge(topic);
-    }, NUDGE_GAP_MS).unref();
+    }, NUDGE_GAP_MS);
   }
 
   async function admit(socket: WebSocket, greeting: string): Promise<void> {
@@ -42,7 +41,7 @@ export async function serveNudges(api: FastifyInstance, services: Services): Pro
   }
 
   // Pings keep proxies from dropping a quiet socket, and make a dead one fail.
-  const pings = setInterval(() => storeOf.forEach((_, socket) => socket.ping()), PING_EVERY_MS).unref();
+  const pings = setInterval(() => storeOf.forEach((_, socket) => socket.ping()), PING_EVERY_MS);
   api.addHook('onClose', async () => clearInterval(pings));
   services.database.onChange(nudge);
 
