@@ -3,7 +3,11 @@ const project = (platform) => ({
   displayName: platform,
   testMatch: ['<rootDir>/**/*.test.tsx'],
   modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.cache'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    // The preset would follow tsconfig.json to the type declarations.
+    '^toastify-react-native$': '<rootDir>/node_modules/toastify-react-native',
+  },
   setupFilesAfterEnv: ['<rootDir>/tests/phone/setup.js'],
   transform: {
     '\\.[jt]sx?$': [

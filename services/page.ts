@@ -15,7 +15,7 @@ export function dressPage({ background }: PageLook): void {
 /** Only a browser has a tab to name. */
 export function namePage(_title: string): void {}
 
-/** Only a browser can ask before the app is closed. Returns a function that stops asking. */
-export function askBeforeClosing(): () => void {
+/** Only a browser has its own ways to leave a screen. Returns a function that stops asking. */
+export function askBeforeLeaving(_mayLeave: () => Promise<boolean>): () => void {
   return () => undefined;
 }

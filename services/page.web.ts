@@ -12,8 +12,21 @@ export function namePage(title: string): void {
   document.title = title;
 }
 
-export function askBeforeClosing(): () => void {
-  const ask = (event: BeforeUnloadEvent) => event.preventDefault();
-  window.addEventListener('beforeunload', ask);
-  return () => window.removeEventListener('beforeunload', ask);
+// The Navigation API, which older browsers and TypeScript's own types lack.
+type Navigation = EventTarget & { traverseTo: (key: string) => void };
+type NavigateEvent = Event & { navigationType: string; destination: { key: string; sameDocument: boolean } };
+
+/** Covers closing the tab, reloading, and the browser's Back and Forward, which the router cannot stop. */
+export function askBeforeLeaving(mayLeave: () => Promise<boolean>): () => void {
+  const { navigation } = window as { navigation?: Navigation };
+  const listening = new AbortController();
+  const onNavigate = async (event: Event) => {
+    const { navigationType, destination } = event as NavigateEvent;
+    if (navigationType !== 'traverse' || !destination.sameDocument || !event.cancelable) return;
+    event.preventDefault();
+    if (await mayLeave()) navigation?.traverseTo(destination.key);
+  };
+  window.addEventListener('beforeunload', (event) => event.preventDefault(), { signal: listening.signal });
+  navigation?.addEventListener('navigate', onNavigate, { signal: listening.signal });
+  return () => listening.abort();
 }

@@ -2,7 +2,7 @@ import { useFocusEffect, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useRef } from 'react';
 import { confirmDiscard } from '@/components/ui/confirm';
-import { askBeforeClosing } from '@/services/page';
+import { askBeforeLeaving } from '@/services/page';
 
 /** The releases of the guards that now hold something unsaved. */
 const guards = new Set<() => void>();
@@ -26,7 +26,7 @@ export function useUnsavedGuard(dirty: boolean): () => void {
   useFocusEffect(
     useCallback(() => {
       if (!dirty) return;
-      const stopAsking = askBeforeClosing();
+      const stopAsking = askBeforeLeaving(mayLeave);
       guards.add(release);
       disarm.current = () => {
         stopAsking();
@@ -37,7 +37,9 @@ export function useUnsavedGuard(dirty: boolean): () => void {
   );
 
   usePreventRemove(dirty, async ({ data }) => {
-    if (!disarm.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (disarm.current && !(await confirmDiscard())) return;
+    release();
+    navigation.dispatch(data.action);
   });
   return release;
 }

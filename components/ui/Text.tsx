@@ -45,7 +45,7 @@ export function Text({
 
 const useStyles = makeStyles(({ color, accent }) => ({
   ...(typeScale as Record<TextVariant, TextStyle>),
-  base: { fontFamily },
+  base: { fontFamily, minWidth: 0 },
   numeric: { fontVariant: ['tabular-nums'], flexShrink: 0 },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },

@@ -65,7 +65,7 @@ export function TextField({
           keyboardAppearance={theme.scheme}
           maxFontSizeMultiplier={1.6}
           secureTextEntry={secureTextEntry && !revealed}
-          submitBehavior={input.multiline ? 'newline' : 'submit'}
+          submitBehavior={input.multiline ? 'newline' : input.onSubmitEditing ? 'submit' : 'blurAndSubmit'}
           blurOnSubmit={false}
           {...input}
           onFocus={(event) => {
