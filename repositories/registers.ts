@@ -1,3 +1,4 @@
+import type { ReplyOf } from '@/domain/contract/endpoint';
 import { registersApi } from '@/domain/contract/registers';
 import type { Minor } from '@/domain/money';
 import { till } from '@/services/device';
@@ -10,4 +11,8 @@ export async function openRegister(opening: {
 }): Promise<void> {
   const body = { ...opening, openedAt: till.now() };
   await till.queue.addAndAwait(till.itemFor('register', registersApi.open, { body }, opening.openingFloat));
+}
+
+export function fetchLastCount(storeId: string): Promise<ReplyOf<typeof registersApi.last>> {
+  return till.client.call(registersApi.last, { query: { storeId } });
 }

@@ -4,7 +4,7 @@ import { registersApi } from '@/domain/contract/registers';
 import { conflict } from '@/domain/refusal';
 import { openRegister } from './open';
 import { findOpenSession, requireOpening } from './placement';
-import { loadSession } from './sessions';
+import { lastCount, loadSession } from './sessions';
 
 export const registerRoutes = [
   route(registersApi.open, ({ database, actor, body }) =>
@@ -17,6 +17,8 @@ export const registerRoutes = [
       return open ? loadSession(db, open.id) : null;
     }),
   ),
+
+  route(registersApi.last, ({ database, query }) => database.read((db) => lastCount(db, query.storeId))),
 
   route(registersApi.close, ({ database, actor, params, body }) =>
     database.write(async (tx) => {

@@ -1,5 +1,7 @@
+import type { NotNull } from 'kysely';
 import type { Db, Tables } from '@/api/db/tables';
-import type { RegisterSession } from '@/domain/contract/registers';
+import type { ReplyOf } from '@/domain/contract/endpoint';
+import type { registersApi, RegisterSession } from '@/domain/contract/registers';
 import { expectedCashOf, noCashFlows, SAFE_CATEGORY, type CashFlow, type CashFlows } from '@/domain/drawer';
 import { notFound } from '@/domain/refusal';
 
@@ -64,4 +66,18 @@ export async function loadSession(db: Db, id: string): Promise<RegisterSession> 
   const [session] = await presentSessions(db, rows);
   if (!session) throw notFound('register_not_found');
   return session;
+}
+
+export async function lastCount(db: Db, storeId: string): Promise<ReplyOf<typeof registersApi.last>> {
+  const last = await db
+    .selectFrom('registerSessions')
+    .select(['countedCash', 'closedAt'])
+    .where('storeId', '=', storeId)
+    .where('status', '=', 'closed')
+    .orderBy('openedAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(1)
+    .$narrowType<{ countedCash: NotNull; closedAt: NotNull }>()
+    .executeTakeFirst();
+  return last ?? null;
 }

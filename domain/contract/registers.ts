@@ -55,6 +55,14 @@ export const registersApi = {
     query: z.object({ storeId: field.id }),
     reply: registerSession.nullable(),
   }),
+  last: endpoint({
+    method: 'GET',
+    path: '/registers/last',
+    summary: 'The count at the last close, which the next opening suggests, or null',
+    access: 'runRegister',
+    query: z.object({ storeId: field.id }),
+    reply: z.object({ countedCash: field.money, closedAt: field.instant }).nullable(),
+  }),
   close: endpoint({
     method: 'POST',
     path: '/registers/:id/close',
