@@ -49,6 +49,8 @@ export interface Till {
   signIn(credentials: Credentials): Promise<void>;
   signOut(): Promise<void>;
   chooseStore(storeId: string | undefined): Promise<void>;
+  /** The network may have come or gone: finds out without waiting for a timer. */
+  retryNow(): void;
   stop(): void;
 }
 
@@ -161,6 +163,11 @@ export function createTill(platform: Platform): Till {
     },
 
     chooseStore: (storeId) => setAccount(account.getState().user, storeId),
+
+    retryNow() {
+      void queue.drain();
+      void replica.pull();
+    },
 
     stop() {
       queue.stop();

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import type { StaffUser } from '@/domain/contract/staff';
 import { can, type Permission } from '@/domain/permissions';
 import { deviceSettings, till } from '@/services/device';
+import { onNetworkChange } from '@/services/network';
 import { serverAddressIsSetting } from '@/services/server-address';
 import type { Account } from '@/services/till';
 import { currentLanguage, usePreferences } from './preferences';
@@ -18,6 +19,7 @@ export async function startTill(): Promise<void> {
   const serverAddress = serverAddressIsSetting && (await AsyncStorage.getItem(ADDRESS_KEY));
   if (serverAddress) deviceSettings.setState({ serverAddress });
   await till.start();
+  onNetworkChange(till.retryNow);
 }
 
 export async function chooseServerAddress(serverAddress: string): Promise<void> {

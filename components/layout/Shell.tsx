@@ -6,15 +6,18 @@ import { useColorScheme } from 'react-native';
 import { ConfirmHost } from '@/components/ui/confirm';
 import { ToastHost } from '@/components/ui/Toast';
 import { dressPage } from '@/services/page';
+import { startTill, useAccount } from '@/stores/account';
 import { useLanguage, usePreferences, usePreferencesLoaded } from '@/stores/preferences';
 import { darkTheme, lightTheme, ThemeContext } from '@/theme';
 
 void SplashScreen.preventAutoHideAsync();
+void startTill();
 void Ionicons.loadFont().catch(() => undefined);
 
-/** The theme, status bar, toasts and questions. The splash stays until the saved preferences are read. */
+/** The theme, status bar, toasts and questions. The splash stays until the preferences and sign-in are read. */
 export function Shell({ children }: { children: ReactNode }): ReactElement | null {
-  const loaded = usePreferencesLoaded();
+  const accountLoaded = useAccount((account) => account.loaded);
+  const loaded = usePreferencesLoaded() && accountLoaded;
   const language = useLanguage();
   const choice = usePreferences((preferences) => preferences.theme);
   const system = useColorScheme();

@@ -55,3 +55,15 @@ export const MORE: Section = {
 export function sectionAt(pathname: string): Section | undefined {
   return [...SECTIONS, MORE].find(({ route }) => pathname === route || pathname.startsWith(`${route}/`));
 }
+
+/** Screens that need more than their section's permission. */
+const INNER_SCREENS: [RegExp, Permission][] = [
+  [/^\/products\/./, 'editProducts'],
+  [/^\/stock\/./, 'viewMovements'],
+  [/^\/customers\/(new|.+\/edit)$/, 'editCustomers'],
+];
+
+export function permissionFor(pathname: string): Permission {
+  const inner = INNER_SCREENS.find(([pattern]) => pattern.test(pathname));
+  return inner?.[1] ?? sectionAt(pathname)?.permission ?? 'sell';
+}

@@ -14,8 +14,8 @@ export interface QueueState {
   /** In sending order. */
   waiting: QueueItem[];
   needsAttention: QueueItem[];
-  /** The last attempt to send failed, as opposed to items merely being on their way. */
-  stalled: boolean;
+  /** What stopped the last attempt to send, as opposed to items merely being on their way. */
+  stalled: 'server' | 'signIn' | false;
 }
 
 export type Outcome = { status: 'stored'; reply: unknown } | { status: 'queued' };
@@ -106,7 +106,7 @@ export function createQueue(platform: Platform, client: Client, events: QueueEve
     cancelRetry?.();
     return (draining ??= sendAll().then(() => {
       draining = undefined;
-      const stalled = state.getState().waiting.length > 0;
+      const stalled = state.getState().waiting.length > 0 && 'server';
       if (stalled !== state.getState().stalled) state.setState({ stalled });
       for (const watcher of [...watchers.values()]) watcher({ status: 'queued' });
       if (!stalled) return;

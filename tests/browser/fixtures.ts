@@ -13,7 +13,6 @@ export const test = base.extend({
     await serveWebApp(server.app, path.resolve('dist/web'));
     const url = await server.app.listen({ port: 0, host: '127.0.0.1' });
     await provide({ ...server, url });
-    server.app.server.closeAllConnections();
     await server.close();
   },
 

@@ -49,6 +49,7 @@ export async function startServer({ now = undefined, location = undefined } = {}
     /** Its token is always fresh, so that a test can move the clock by days. */
     as: (user) => ({ ...clientOf(app, () => tokens.issue(user.id)), user }),
     async close() {
+      app.server.close().closeAllConnections();
       await app.close();
       await database.close();
       await scratch.drop();
