@@ -28,6 +28,8 @@ export interface Database {
   read<Result>(work: Work<Result>): Promise<Result>;
   /** Reads that may take long, from one snapshot, without holding up sales. */
   readInBackground<Result>(work: Work<Result>): Promise<Result>;
+  /** Reads of a day's size, from one snapshot. They hold up no sale, and wait for no long read. */
+  readAside<Result>(work: Work<Result>): Promise<Result>;
   /** Resolves once the write is on disk. Writes take turns, so none needs a lock of its own. */
   write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
   onChange(listener: (topic: string) => void): void;
@@ -99,6 +101,7 @@ export async function databaseOn(engine: Engine, clock: Clock): Promise<Database
     engine,
     read: (work) => engine.snapshot(engine.db, work),
     readInBackground: (work) => engine.snapshot(engine.backgroundDb, work),
+    readAside: (work) => engine.snapshot(engine.asideDb, work),
     write: (work) =>
       new Promise((resolve, reject) => {
         waiting.push({ work, resolve, reject });

@@ -7,6 +7,8 @@ export interface Engine {
   db: Db;
   /** Runs its queries off the thread that takes sales. */
   backgroundDb: Db;
+  /** The same, but never queued behind `backgroundDb`. */
+  asideDb: Db;
   /** Reads from one consistent snapshot. */
   snapshot<Result>(db: Db, work: (db: Db) => Promise<Result>): Promise<Result>;
   /** Tells other server processes of a change, once the transaction commits. */

@@ -24,6 +24,7 @@ function connect(connectionString: string, max: number): Kysely<Tables> {
 export function postgresEngine(connectionString: string): Engine {
   const db = connect(connectionString, 10);
   const backgroundDb = connect(connectionString, 3);
+  const asideDb = connect(connectionString, 3);
   let listening: pg.Client | undefined;
   let closed = false;
 
@@ -46,6 +47,7 @@ export function postgresEngine(connectionString: string): Engine {
     name: 'postgres',
     db,
     backgroundDb,
+    asideDb,
     snapshot: (from, work) =>
       from.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work),
     async announce(on, topics) {
@@ -64,7 +66,7 @@ export function postgresEngine(connectionString: string): Engine {
     },
     async close() {
       closed = true;
-      await Promise.all([listening?.end(), backgroundDb.destroy(), db.destroy()]);
+      await Promise.all([listening?.end(), backgroundDb.destroy(), asideDb.destroy(), db.destroy()]);
     },
   };
 }

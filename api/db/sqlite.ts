@@ -35,11 +35,13 @@ export function sqliteEngine(file: string): Engine {
   for (const pragma of PRAGMAS) connection.pragma(pragma);
   const db = kyselyOver(cachingRunner(connection), () => connection.close());
   const backgroundDb = file === IN_MEMORY ? db : backgroundReader(file);
+  const asideDb = file === IN_MEMORY ? db : backgroundReader(file);
 
   return {
     name: 'sqlite',
     db,
     backgroundDb,
+    asideDb,
     snapshot: (from, work) => from.transaction().setAccessMode('read only').execute(work),
     // One process owns the file, so there is nobody else to tell.
     announce: async () => {},
@@ -56,6 +58,7 @@ export function sqliteEngine(file: string): Engine {
     },
     async close() {
       await backgroundDb.destroy();
+      await asideDb.destroy();
       await db.destroy();
       connection.close();
     },
