@@ -1,4 +1,5 @@
 import { authRoutes } from './auth/routes';
+import { categoryRoutes } from './categories/routes';
 import type { Route } from './http/route';
 import { productRoutes } from './products/routes';
 import { registerRoutes } from './registers/routes';
@@ -9,6 +10,7 @@ import { syncRoutes } from './sync/routes';
 
 export const ROUTES: Route[] = [
   ...authRoutes,
+  ...categoryRoutes,
   ...productRoutes,
   ...registerRoutes,
   ...saleRoutes,

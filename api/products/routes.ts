@@ -1,28 +1,74 @@
 import { requireStore } from '@/api/auth/actor';
-import { newId } from '@/api/db/ids';
+import { mapPage } from '@/api/db/paging';
 import { route } from '@/api/http/route';
 import { moveStock } from '@/api/stock/move';
+import { once } from '@/api/sync/once';
 import { productsApi } from '@/domain/contract/products';
 import { requireFitsUnit } from '@/domain/quantity';
-import { createProduct, presentProduct, updateProduct } from './save';
+import { takeInternalCode } from './barcodes';
+import { findProducts, levelsOf } from './find';
+import { presentProduct, requireProduct } from './record';
+import { removeProduct, restoreProduct } from './retire';
+import { createProduct, updateProduct } from './save';
 
 export const productRoutes = [
-  route(productsApi.create, ({ database, actor, body: { openingStock = [], ...fields } }) =>
-    database.write(async (tx) => {
-      const product = await createProduct(tx, actor.id, newId(), fields);
-      for (const { storeId, quantity } of openingStock) {
-        requireStore(actor, storeId);
-        requireFitsUnit(quantity, product);
-        if (quantity === 0) continue;
-        await moveStock(tx, { storeId, userId: actor.id, refId: null }, [
-          { productId: product.id, delta: quantity, reason: 'receipt', origin: 'opening', at: tx.now },
-        ]);
-      }
-      return presentProduct(product, actor);
-    }),
+  route(productsApi.list, async ({ database, actor, query }) => {
+    // Anything but a look-up may walk the whole catalogue.
+    const read = query.barcode ? database.read : database.readInBackground;
+    const page = await read((db) => findProducts(db, query));
+    return mapPage(page, (row) => ({ ...presentProduct(row, actor), weight: row.weight }));
+  }),
+
+  route(productsApi.get, ({ database, actor, params }) =>
+    database.read(async (db) => ({
+      ...presentProduct(await requireProduct(db, params.id), actor),
+      levels: (await levelsOf(db, params.id)).filter(({ storeId }) =>
+        actor.allowedStoreIds.includes(storeId),
+      ),
+    })),
   ),
 
-  route(productsApi.update, ({ database, actor, params, body }) =>
-    database.write(async (tx) => presentProduct(await updateProduct(tx, actor.id, params.id, body), actor)),
+  route(productsApi.create, async ({ database, actor, body }) => {
+    const { clientRef, openingStock = [], takeOverFrom, ...fields } = body;
+    for (const { storeId } of openingStock) requireStore(actor, storeId);
+    const row = await database.write((tx) =>
+      once(tx, actor, {
+        clientRef,
+        kind: 'product',
+        storeId: null,
+        load: (id) => requireProduct(tx.db, id),
+        async create(id) {
+          const product = await createProduct(tx, actor.id, id, fields, takeOverFrom);
+          for (const { storeId, quantity } of openingStock) {
+            requireFitsUnit(quantity, product);
+            if (quantity === 0) continue;
+            await moveStock(tx, { storeId, userId: actor.id, refId: null }, [
+              { productId: id, delta: quantity, reason: 'receipt', origin: 'opening', at: tx.now },
+            ]);
+          }
+          return product;
+        },
+      }),
+    );
+    return presentProduct(row, actor);
+  }),
+
+  route(productsApi.update, ({ database, actor, params, body: { takeOverFrom, ...changes } }) =>
+    database.write(async (tx) =>
+      presentProduct(await updateProduct(tx, actor.id, params.id, changes, takeOverFrom), actor),
+    ),
   ),
+
+  route(productsApi.remove, async ({ database, actor, params }) => {
+    const { id, state } = await database.write((tx) => removeProduct(tx, actor.id, params.id));
+    return { id, deleted: state === 'deleted', archived: state === 'archived' };
+  }),
+
+  route(productsApi.restore, ({ database, actor, params }) =>
+    database.write(async (tx) => presentProduct(await restoreProduct(tx, actor.id, params.id), actor)),
+  ),
+
+  route(productsApi.internalCode, async ({ database }) => ({
+    barcode: await database.write(takeInternalCode),
+  })),
 ];

@@ -6,11 +6,21 @@ export const productRefusals = strings({
     category_not_found: 'This category was not found',
     barcode_taken: 'Barcode {{code}} already belongs to {{name}}',
     barcode_archived: 'Barcode {{code}} belongs to the archived product {{name}}',
+    unit_has_fraction:
+      'A store holds {{quantity}} of this product. Adjust that to a whole number before changing the unit to piece',
+    category_name_taken: 'There is already a category named {{name}}',
+    category_not_empty:
+      'Only an empty category can be deleted. Products in {{name}}, archived ones included: {{count}}',
   },
   tr: {
     product_not_found: 'Bu ürün bulunamadı',
     category_not_found: 'Bu kategori bulunamadı',
     barcode_taken: '{{code}} barkodu zaten {{name}} ürününe ait',
     barcode_archived: '{{code}} barkodu arşivlenmiş {{name}} ürününe ait',
+    unit_has_fraction:
+      'Bir mağazada bu üründen {{quantity}} var. Birimi adet yapmadan önce stoku tam sayıya düzeltin',
+    category_name_taken: '{{name}} adında bir kategori zaten var',
+    category_not_empty:
+      'Yalnızca boş bir kategori silinebilir. {{name}} içindeki ürün sayısı (arşivdekiler dahil): {{count}}',
   },
 });
