@@ -9,6 +9,8 @@ config.resolver.assetExts.push('wasm');
 const UNUSED = [
   // Ten icon fonts, for a toast that we draw ourselves.
   { from: /toastify-react-native/, name: /vector-icons/ },
+  // A 1 MB icon font for the router's native tabs, which we do not use.
+  { from: /expo-router/, name: /^expo-symbols$/ },
   // Messages in dozens of languages. Ours are in locales/.
   { from: /[\\/]zod[\\/]/, name: /locales\/index\.c?js$/ },
 ];

@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { z } from 'zod';
 import { Button } from '@/components/ui/Button';
 import { Refusal } from '@/domain/refusal';
+import { RequestFailure } from '@/services/http/failure';
 import { FormFailure, FormMoney } from './fields';
 import { useSchemaForm } from './useSchemaForm';
 
@@ -64,6 +65,13 @@ test.each([
   await press('Save');
   expect(save).toHaveBeenCalledTimes(2);
   expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test("the server's message for a field is shown beside it", async () => {
+  const failure = new RequestFailure(422, { code: 'invalid', message: 'No', fields: { limit: 'Too low' } });
+  render(<Editor save={() => Promise.reject(failure)} />);
+  await press('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent('Too low');
 });
 
 test('a double tap saves once', async () => {

@@ -12,6 +12,7 @@ import {
 } from 'react-hook-form';
 import type { ZodType } from 'zod';
 import { explain, Refusal } from '@/domain/refusal';
+import { RequestFailure } from '@/services/http/failure';
 import { currentLanguage } from '@/stores/preferences';
 
 /** Validates with the schema that the server uses, in the reader's language. */
@@ -32,16 +33,24 @@ export function schemaResolver<Input extends FieldValues, Output>(
   };
 }
 
-/** Puts a failed save beside the field that it names, or else in FormFailure. */
+function fieldsAtFault(error: unknown, message: string): Record<string, string> {
+  if (error instanceof RequestFailure) return error.fields;
+  return error instanceof Refusal && error.field ? { [error.field]: message } : {};
+}
+
+/** Puts a failed save beside the fields that it names, or else in FormFailure. */
 export function showFailure<Input extends FieldValues>(
   form: Pick<UseFormReturn<Input>, 'setError'> & { control: { _fields: object } },
   error: unknown,
 ): void {
   const message = explain(error, currentLanguage());
-  const field = error instanceof Refusal ? error.field : undefined;
-  // A field that no control shows would hide the message.
-  const shown = field !== undefined && get(form.control._fields, `${field}._f.mount`);
-  form.setError(shown ? (field as FieldPath<Input>) : 'root', { message }, { shouldFocus: true });
+  const fields = Object.entries(fieldsAtFault(error, message));
+  // A field that no control shows would hide its message.
+  const shown = fields.filter(([name]) => get(form.control._fields, `${name}._f.mount`));
+  shown.forEach(([name, text], index) =>
+    form.setError(name as FieldPath<Input>, { message: text }, { shouldFocus: index === 0 }),
+  );
+  if (shown.length === 0) form.setError('root', { message });
 }
 
 interface SchemaForm<Input extends FieldValues, Output> {

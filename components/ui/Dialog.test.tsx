@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen, within } from '@testing-library/react-n
 import { confirm, ConfirmHost } from './confirm';
 import { Dialog } from './Dialog';
 
-const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const press = (name) => act(async () => void fireEvent.press(screen.getByRole('button', { name })));
 
 test('a dialog with typed text asks, from inside itself, before it closes', async () => {
   const onClose = jest.fn();
