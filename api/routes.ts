@@ -5,6 +5,7 @@ import { productRoutes } from './products/routes';
 import { registerRoutes } from './registers/routes';
 import { saleRoutes } from './sales/routes';
 import { staffRoutes } from './staff/routes';
+import { stockRoutes } from './stock/routes';
 import { storeRoutes } from './stores/routes';
 import { syncRoutes } from './sync/routes';
 
@@ -15,6 +16,7 @@ export const ROUTES: Route[] = [
   ...registerRoutes,
   ...saleRoutes,
   ...staffRoutes,
+  ...stockRoutes,
   ...storeRoutes,
   ...syncRoutes,
 ];

@@ -5,6 +5,7 @@ export const LIMITS = {
   barcodesPerProduct: 50,
   saleLines: 2_000,
   paymentLines: 20,
+  sheetLines: 2_000,
   /** 999,999,999.99 in minor units. */
   amount: 99_999_999_999,
   /** 1,000,000 in thousandths. */

@@ -12,7 +12,7 @@ type Level = Tables['stockLevels'];
 /** What the movements of one sale, refund or sheet share. */
 export type MovementCause = Pick<Movement, 'storeId' | 'userId' | 'refId'>;
 export type StockChange = Pick<Movement, 'productId' | 'delta' | 'reason' | 'at'> &
-  Partial<Pick<Movement, 'origin' | 'counted' | 'revenue' | 'cost' | 'note'>>;
+  Partial<Pick<Movement, 'id' | 'origin' | 'counted' | 'revenue' | 'cost' | 'note'>>;
 
 const addToLevels = statement((db, levels: Level[]) =>
   db
@@ -44,7 +44,7 @@ const selectNextCount = statement((db, storeId: string, productId: string, after
 
 function movementOf(cause: MovementCause, change: StockChange): Movement {
   return {
-    id: newId(),
+    id: change.id ?? newId(),
     storeId: cause.storeId,
     productId: change.productId,
     delta: change.delta,

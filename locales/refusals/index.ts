@@ -5,6 +5,7 @@ import { productRefusals } from './products';
 import { registerRefusals } from './registers';
 import { requestRefusals } from './requests';
 import { saleRefusals } from './sales';
+import { stockRefusals } from './stock';
 
 const tables = [
   accountRefusals,
@@ -13,6 +14,7 @@ const tables = [
   registerRefusals,
   requestRefusals,
   saleRefusals,
+  stockRefusals,
 ] as const;
 
 type KeysOf<Table> = Table extends Strings<infer Key> ? Key : never;
