@@ -7,6 +7,7 @@ import { saleRoutes } from './sales/routes';
 import { staffRoutes } from './staff/routes';
 import { stockRoutes } from './stock/routes';
 import { storeRoutes } from './stores/routes';
+import { refusedItemRoutes } from './sync/refused-items';
 import { syncRoutes } from './sync/routes';
 
 export const ROUTES: Route[] = [
@@ -19,4 +20,5 @@ export const ROUTES: Route[] = [
   ...stockRoutes,
   ...storeRoutes,
   ...syncRoutes,
+  ...refusedItemRoutes,
 ];

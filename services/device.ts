@@ -5,6 +5,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Language } from '@/locales/strings';
 import { defaultServerAddress } from './server-address';
 import { bulkStore } from './storage/bulk';
+import { watchOtherTabs } from './storage/other-tabs';
 import { vault } from './storage/vault';
 import { createTill } from './till';
 
@@ -17,6 +18,7 @@ export const deviceSettings = createStore<{ serverAddress: string; language: Lan
 /** This device's till. */
 export const till = createTill({
   keyValue: AsyncStorage,
+  watchOtherTabs,
   vault,
   bulk: bulkStore,
   fetch: (input, init) => fetch(input, init),

@@ -5,6 +5,8 @@ import type { ListableStore, TextStore } from './storage/types';
 /** Everything that a till needs from its device. Tests supply their own to run many tills in one process. */
 export interface Platform {
   keyValue: ListableStore;
+  /** Reports what another tab of the same browser writes to `keyValue`. */
+  watchOtherTabs(listener: (key: string, value: string | null) => void): void;
   vault: TextStore;
   bulk: TextStore;
   fetch: typeof fetch;

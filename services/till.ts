@@ -1,10 +1,12 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { StoreApi } from 'zustand/vanilla';
 import { authApi, type Credentials } from '@/domain/contract/auth';
 import type { Endpoint } from '@/domain/contract/endpoint';
+import type { QueueKind } from '@/domain/contract/refused-items';
 import type { StaffUser } from '@/domain/contract/staff';
 import type { Instant } from '@/domain/day';
 import type { Minor } from '@/domain/money';
 import { Refusal } from '@/domain/refusal';
+import { createAccount, type Account } from './account';
 import { createClock } from './clock';
 import { createClient, type Client } from './http/client';
 import { createKeyring } from './http/keyring';
@@ -12,19 +14,13 @@ import { createTransport, type Transport } from './http/transport';
 import { toWire, type CallInput } from './http/wire';
 import { fetchTillNumber, loadTillId, nextReceiptNo } from './identity';
 import type { Platform } from './platform';
-import type { QueueItem, QueueKind } from './queue/item';
-import { createQueue, type NewItem, type Queue } from './queue/queue';
+import { createAttention, type Attention } from './queue/attention';
+import type { NewItem, QueueItem } from './queue/item';
+import { createQueueItems } from './queue/items';
+import { createQueue, type Queue } from './queue/queue';
 import { createReplica, type Replica } from './replica/replica';
-import { readCached } from './storage/types';
 
-const ACCOUNT_KEY = 'account';
-
-export interface Account {
-  /** False until the saved sign-in has been read. */
-  loaded: boolean;
-  user: StaffUser | undefined;
-  storeId: string | undefined;
-}
+const REVIEW_GAP_MS = 5000;
 
 export type TillEvent =
   | { type: 'stored'; item: QueueItem; reply: unknown }
@@ -38,6 +34,7 @@ export interface Till {
   connection: Transport['connection'];
   client: Client;
   queue: Queue;
+  attention: Attention;
   replica: Replica;
   now(): Instant;
   newId(): string;
@@ -55,29 +52,42 @@ export interface Till {
 }
 
 export function createTill(platform: Platform): Till {
-  const account = createStore<Account>(() => ({ loaded: false, user: undefined, storeId: undefined }));
+  const account = createAccount(platform);
   const listeners = new Set<(event: TillEvent) => void>();
-  const userId = (): string | undefined => account.getState().user?.id;
+  const currentUser = (): StaffUser | undefined => account.state.getState().user;
+  const userId = (): string | undefined => currentUser()?.id;
   let tillId = '';
+  let reviewedAt = -Infinity;
 
   function emit(event: TillEvent): void {
-    if (event.type !== 'refused') void replica.pull();
     for (const listener of listeners) listener(event);
   }
 
-  async function setAccount(user: StaffUser | undefined, storeId: string | undefined): Promise<void> {
-    account.setState({ loaded: true, user, storeId });
-    replica.follow(storeId);
-    await platform.keyValue.setItem(ACCOUNT_KEY, JSON.stringify({ user, storeId }));
+  function onStored(item: QueueItem, reply: unknown): void {
+    replica.acknowledge(item);
+    emit({ type: 'stored', item, reply });
   }
 
   /** A user who has signed out keeps a credential only while their items wait. */
   async function releaseCredential(id: string): Promise<void> {
-    if (id === userId() || queue.state.getState().waiting.some((item) => item.makerId === id)) return;
+    const isNeeded = (): boolean =>
+      id === userId() || queue.state.getState().waiting.some((item) => item.makerId === id);
+    if (isNeeded()) return;
+    await attention.review();
     const tokens = await keyring.get(id);
+    if (isNeeded() || !tokens) return;
     await keyring.drop(id);
-    if (tokens)
-      client.call(authApi.logout, { body: { refreshToken: tokens.refreshToken } }).catch(() => undefined);
+    client.call(authApi.logout, { body: { refreshToken: tokens.refreshToken } }).catch(() => undefined);
+  }
+
+  function onFetched(user: StaffUser): void {
+    const before = account.state.getState();
+    if (user.id === before.user?.id && JSON.stringify(user) !== JSON.stringify(before.user)) {
+      void account.set(user, before.storeId);
+    }
+    if (Math.abs(platform.deviceTime() - reviewedAt) < REVIEW_GAP_MS) return;
+    reviewedAt = platform.deviceTime();
+    void attention.review();
   }
 
   const clock = createClock(platform);
@@ -88,15 +98,20 @@ export function createTill(platform: Platform): Till {
     keyring,
     language: platform.language,
     currentUserId: userId,
-    onLapse: (id) => void (id === userId() && setAccount(undefined, undefined)),
-    onWrite: () => emit({ type: 'wrote' }),
-  });
-  const queue = createQueue(platform, client, {
-    onStored(item, reply) {
-      replica.acknowledge(item);
-      emit({ type: 'stored', item, reply });
+    onLapse: (id) => void (id === userId() && account.set(undefined, undefined)),
+    onWrite() {
+      void replica.pull();
+      emit({ type: 'wrote' });
     },
-    onRefused: (item) => emit({ type: 'refused', item }),
+  });
+  const items = createQueueItems(platform.keyValue);
+  const attention = createAttention({ client, items, currentUser, onStored });
+  const queue = createQueue(platform, client, items, {
+    onStored,
+    onRefused(item) {
+      void attention.review();
+      emit({ type: 'refused', item });
+    },
   });
   const replica = createReplica({
     platform,
@@ -105,14 +120,11 @@ export function createTill(platform: Platform): Till {
     now: clock.now,
     accessToken: async () => (await keyring.get(userId() ?? ''))?.accessToken,
     beforeReload: () => fetchTillNumber(platform, client),
-    onUser(user) {
-      const before = account.getState();
-      if (user.id === before.user?.id && JSON.stringify(user) !== JSON.stringify(before.user)) {
-        void setAccount(user, before.storeId);
-      }
-    },
+    onFetched,
+    onStoreLost: () => void account.set(currentUser(), undefined),
   });
 
+  account.state.subscribe(({ storeId }) => replica.follow(storeId));
   transport.connection.subscribe(({ online }) => void (online && queue.drain()));
   queue.state.subscribe(({ waiting }, before) => {
     if (waiting.length >= before.waiting.length) return;
@@ -120,17 +132,18 @@ export function createTill(platform: Platform): Till {
   });
 
   return {
-    account,
+    account: account.state,
     connection: transport.connection,
     client,
     queue,
+    attention,
     replica,
     now: clock.now,
     newId: platform.newId,
     nextReceiptNo: () => nextReceiptNo(platform),
 
     itemFor(kind, endpoint, input, amount) {
-      const { user, storeId } = account.getState();
+      const { user, storeId } = account.state.getState();
       if (!user || !storeId) throw new Refusal('sign_in_needed');
       const { path, body } = toWire(endpoint, input) as { path: string; body: { clientRef: string } };
       const maker = { makerId: user.id, makerName: user.displayName };
@@ -143,26 +156,24 @@ export function createTill(platform: Platform): Till {
     },
 
     async start() {
-      const saved = await readCached<Account>(platform.keyValue, ACCOUNT_KEY);
-      [tillId] = await Promise.all([loadTillId(platform), clock.load(), queue.load()]);
-      account.setState({ loaded: true, user: saved?.user, storeId: saved?.storeId });
-      replica.follow(saved?.storeId);
+      [tillId] = await Promise.all([loadTillId(platform), clock.load(), items.load()]);
+      await account.load();
       void queue.drain();
     },
 
     async signIn(credentials) {
       await keyring.put(credentials.user.id, credentials);
-      await setAccount(credentials.user, undefined);
+      await account.set(credentials.user, undefined);
       void queue.drain();
     },
 
     async signOut() {
       const id = userId();
-      await setAccount(undefined, undefined);
+      await account.set(undefined, undefined);
       if (id) await releaseCredential(id);
     },
 
-    chooseStore: (storeId) => setAccount(account.getState().user, storeId),
+    chooseStore: (storeId) => account.set(currentUser(), storeId),
 
     retryNow() {
       void queue.drain();

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import type { StaffUser } from '@/domain/contract/staff';
 import { can, type Permission } from '@/domain/permissions';
+import type { Account } from '@/services/account';
 import { deviceSettings, till } from '@/services/device';
 import { onNetworkChange } from '@/services/network';
 import { serverAddressIsSetting } from '@/services/server-address';
-import type { Account } from '@/services/till';
 import { currentLanguage, usePreferences } from './preferences';
 
 const ADDRESS_KEY = 'server-address';

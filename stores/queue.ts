@@ -1,6 +1,6 @@
 import { create, useStore } from 'zustand';
 import { till } from '@/services/device';
-import type { QueueState } from '@/services/queue/queue';
+import type { QueueState } from '@/services/queue/items';
 
 /** Long enough to read that nothing is left. */
 const ALL_SENT_SHOWN_MS = 2500;

@@ -4,7 +4,7 @@ import { insertRows } from '@/api/db/statement';
 import type { Tables } from '@/api/db/tables';
 
 export interface AuditEvent {
-  entity: 'product' | 'category' | 'customer' | 'staff' | 'store' | 'settings';
+  entity: 'product' | 'category' | 'customer' | 'staff' | 'store' | 'settings' | 'refusedItem';
   entityId: string;
   /** The record's name at the time. */
   label: string;

@@ -60,10 +60,15 @@ export function storesInScope(actor: Actor, storeId: string | undefined): string
   return actor.allowedStoreIds;
 }
 
-/** Who a queued write is credited to. Only a manager may send someone else's. */
-export async function makerOf(db: Db, actor: Actor, madeBy: string | undefined): Promise<string> {
+/** Who a queued write is credited to. Sending someone else's takes a permission. */
+export async function makerOf(
+  db: Db,
+  actor: Actor,
+  madeBy: string | undefined,
+  permission: Permission = 'settleQueue',
+): Promise<string> {
   if (!madeBy || madeBy === actor.id) return actor.id;
-  requirePermission(actor, 'settleQueue');
+  requirePermission(actor, permission);
   if (!(await findStaff(db, madeBy))) throw notFound('staff_not_found');
   return madeBy;
 }

@@ -56,7 +56,8 @@ async function startSession(
 
 export async function openRegister(tx: Tx, actor: Actor, input: Input): Promise<Opened> {
   const { clientRef, storeId } = input;
-  const makerId = await makerOf(tx.db, actor, input.madeBy);
+  // Everyone's queued sales wait for their till's opening, so anyone may send it for its maker.
+  const makerId = await makerOf(tx.db, actor, input.madeBy, clientRef ? 'runRegister' : 'settleQueue');
 
   async function load(id: string): Promise<Opened> {
     const { sessionId } = await requireOpening(tx.db, clientRef ?? id);

@@ -24,22 +24,30 @@ const selectRef = statement((db, clientRef: string) =>
     .where('clientRef', '=', clientRef),
 );
 
+const settleIfRefusedBefore = statement((db, clientRef: string, settledBy: string, settledAt: number) =>
+  db
+    .updateTable('refusedItems')
+    .set({ settledAt, settledBy, outcome: 'stored' })
+    .where('clientRef', '=', clientRef),
+);
+
 /** Makes a record the first time that its clientRef is seen, and returns that same record ever after. */
 export async function once<Result>(tx: Tx, actor: Actor, write: Write<Result>): Promise<Result> {
   const { clientRef, kind, storeId } = write;
   const recordId = newId();
   if (!clientRef) return write.create(recordId);
 
+  const userId = write.makerId ?? actor.id;
   const [seen] = await selectRef(tx.db, clientRef);
   if (seen) {
-    const mayRead = seen.userId === actor.id || can(actor.role, 'viewOthersRecords');
+    const mayRead = seen.userId === userId || can(actor.role, 'viewOthersRecords');
     if (seen.kind !== kind || !mayRead) throw conflict('client_ref_reused');
     if (seen.storeId) requireStore(actor, seen.storeId);
     return write.load(seen.recordId);
   }
-  const userId = write.makerId ?? actor.id;
   await insertRows(tx.db, 'clientRefs', [
     { clientRef, kind, recordId, userId, storeId, tillId: actor.tillId, version: tx.version },
   ]);
+  await settleIfRefusedBefore(tx.db, clientRef, actor.id, tx.now);
   return write.create(recordId);
 }

@@ -14,10 +14,12 @@ export interface Keyring {
 
 export function createKeyring(vault: TextStore): Keyring {
   const held = new Map<string, TokenPair | undefined>();
+  /** With a full disk, tokens work from memory, so that the queue can still be sent and make room. */
+  const unsaved = new Set<string>();
   const keyOf = (userId: string): string => `tokens.${userId}`;
 
   async function reread(userId: string): Promise<TokenPair | undefined> {
-    held.set(userId, await readCached<TokenPair>(vault, keyOf(userId)));
+    if (!unsaved.has(userId)) held.set(userId, await readCached<TokenPair>(vault, keyOf(userId)));
     return held.get(userId);
   }
 
@@ -25,11 +27,15 @@ export function createKeyring(vault: TextStore): Keyring {
     get: async (userId) => held.get(userId) ?? reread(userId),
     reread,
     async put(userId, { accessToken, refreshToken }) {
-      await vault.setItem(keyOf(userId), JSON.stringify({ accessToken, refreshToken }));
       held.set(userId, { accessToken, refreshToken });
+      await vault.setItem(keyOf(userId), JSON.stringify(held.get(userId))).then(
+        () => unsaved.delete(userId),
+        () => unsaved.add(userId),
+      );
     },
     async drop(userId) {
       held.delete(userId);
+      unsaved.delete(userId);
       await vault.removeItem(keyOf(userId));
     },
   };

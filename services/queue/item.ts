@@ -1,7 +1,6 @@
+import type { QueueKind } from '@/domain/contract/refused-items';
 import type { Instant } from '@/domain/day';
 import type { Minor } from '@/domain/money';
-
-export type QueueKind = 'register' | 'sale' | 'collection' | 'cashEntry';
 
 /** One write that the server has yet to take. This is a stored format: later versions must go on reading it. */
 export interface QueueItem {
@@ -22,3 +21,5 @@ export interface QueueItem {
   /** Set once the server has refused it. It then needs a manager, and is no longer sent. */
   refusal?: { code: string; message: string };
 }
+
+export type NewItem = Omit<QueueItem, 'format' | 'order'>;

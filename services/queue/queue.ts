@@ -1,29 +1,18 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
-import { Refusal } from '@/domain/refusal';
+import type { StoreApi } from 'zustand/vanilla';
 import type { Client } from '@/services/http/client';
 import { isRefused, needsSignIn, type RequestFailure } from '@/services/http/failure';
 import type { Platform } from '@/services/platform';
-import type { QueueItem } from './item';
+import type { NewItem, QueueItem } from './item';
+import type { QueueItems, QueueState } from './items';
 
-const KEY_PREFIX = 'queue.';
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 15_000;
 const PATIENCE_MS = 4000;
 
-export interface QueueState {
-  /** In sending order. */
-  waiting: QueueItem[];
-  needsAttention: QueueItem[];
-  /** What stopped the last attempt to send, as opposed to items merely being on their way. */
-  stalled: 'server' | 'signIn' | false;
-}
-
 export type Outcome = { status: 'stored'; reply: unknown } | { status: 'queued' };
-export type NewItem = Omit<QueueItem, 'format' | 'order'>;
 
 export interface Queue {
   state: StoreApi<QueueState>;
-  load(): Promise<void>;
   /** Resolves once the item is saved on the device, and rejects with the cause if it cannot be. */
   add(item: NewItem): Promise<void>;
   /**
@@ -36,125 +25,119 @@ export interface Queue {
   stop(): void;
 }
 
-interface QueueEvents {
+export interface QueueEvents {
   onStored(item: QueueItem, reply: unknown): void;
   onRefused(item: QueueItem): void;
 }
 
-export function createQueue(platform: Platform, client: Client, events: QueueEvents): Queue {
-  const { keyValue } = platform;
-  const state = createStore<QueueState>(() => ({ waiting: [], needsAttention: [], stalled: false }));
+export function createQueue(
+  platform: Platform,
+  client: Client,
+  items: QueueItems,
+  events: QueueEvents,
+): Queue {
+  const { state } = items;
   const watchers = new Map<string, (outcome: Outcome | RequestFailure) => void>();
   let draining: Promise<void> | undefined;
   let cancelRetry: (() => void) | undefined;
   let retryMs = FIRST_RETRY_MS;
+  let stopped = false;
 
-  const without = (items: QueueItem[], ref: string): QueueItem[] => items.filter((item) => item.ref !== ref);
-  const save = (item: QueueItem): Promise<void> =>
-    keyValue.setItem(KEY_PREFIX + item.ref, JSON.stringify(item));
-
-  async function remove({ ref }: QueueItem): Promise<void> {
-    await keyValue.removeItem(KEY_PREFIX + ref);
-    state.setState(({ waiting }) => ({ waiting: without(waiting, ref) }));
-  }
-
-  async function setAside(item: QueueItem, { code, message }: RequestFailure): Promise<void> {
-    const refused = { ...item, refusal: { code, message } };
-    await save(refused);
-    state.setState(({ waiting, needsAttention }) => ({
-      waiting: without(waiting, item.ref),
-      needsAttention: [...needsAttention, refused],
-    }));
-    events.onRefused(refused);
-  }
-
-  async function send(item: QueueItem): Promise<void> {
+  async function send(item: QueueItem, senderId: string): Promise<void> {
+    const body = senderId === item.makerId ? item.body : { ...item.body, madeBy: item.makerId };
     try {
-      const { data } = await client.sendAs(item.makerId, {
-        method: 'POST',
-        path: item.path,
-        body: item.body,
-      });
+      const { data } = await client.sendAs(senderId, { method: 'POST', path: item.path, body });
+      // A Wi-Fi login page may answer 200 with JSON of its own, and only a stored record has an id.
+      if (!(data as { id?: unknown } | null)?.id) throw new Error('The reply is not a record');
       events.onStored(item, data);
-      await remove(item);
+      await items.remove(item.ref);
       watchers.get(item.ref)?.({ status: 'stored', reply: data });
     } catch (error) {
       if (!isRefused(error)) throw error;
       const watcher = watchers.get(item.ref);
-      await (watcher ? remove(item) : setAside(item, error));
-      watcher?.(error);
+      if (watcher) {
+        // Answered first, so that it cannot give up and show a receipt while the item is being removed.
+        watcher(error);
+        return items.remove(item.ref);
+      }
+      const refused = { ...item, refusal: { code: error.code, message: error.message } };
+      await items.setAside(refused);
+      events.onRefused(refused);
     }
   }
 
-  async function sendAll(): Promise<void> {
-    // A maker whose sign-in has lapsed holds up nobody else.
+  /** A maker whose sign-in has lapsed holds up nobody else: whoever needs their opening sends it for them. */
+  function nextToSend(lapsed: Set<string>): [QueueItem, senderId: string] | undefined {
+    const { waiting } = state.getState();
+    const item = waiting.find(({ makerId }) => !lapsed.has(makerId));
+    if (!item) return undefined;
+    const opening = lapsed.size > 0 && waiting.find(({ ref }) => ref === item.body.sessionId);
+    return [opening || item, item.makerId];
+  }
+
+  async function sendAll(): Promise<QueueState['stalled']> {
     const lapsed = new Set<string>();
-    for (;;) {
-      const item = state.getState().waiting.find(({ makerId }) => !lapsed.has(makerId));
-      if (!item) return;
+    for (let next = nextToSend(lapsed); next && !stopped; next = nextToSend(lapsed)) {
       try {
-        await send(item);
+        await send(...next);
         retryMs = FIRST_RETRY_MS;
+        if (state.getState().stalled === 'server') state.setState({ stalled: false });
       } catch (error) {
-        if (!needsSignIn(error)) return;
-        lapsed.add(item.makerId);
+        if (!needsSignIn(error)) return 'server';
+        lapsed.add(next[1]);
       }
     }
+    return lapsed.size > 0 && 'signIn';
+  }
+
+  function drainLater(delayMs: number): void {
+    cancelRetry?.();
+    if (!stopped) cancelRetry = platform.later(drain, delayMs);
   }
 
   function drain(): Promise<void> {
-    cancelRetry?.();
-    return (draining ??= sendAll().then(() => {
+    return (draining ??= sendAll().then((stalled) => {
       draining = undefined;
-      const stalled = state.getState().waiting.length > 0 && 'server';
       if (stalled !== state.getState().stalled) state.setState({ stalled });
+      if (state.getState().waiting.length === 0) return;
+      // Not stalled, so something was added just as the last attempt ended.
+      if (!stalled) return drainLater(0);
       for (const watcher of [...watchers.values()]) watcher({ status: 'queued' });
-      if (!stalled) return;
-      cancelRetry = platform.later(drain, retryMs);
+      drainLater(retryMs);
       retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);
     }));
   }
 
-  async function keep(added: NewItem): Promise<void> {
-    const isWaiting = (): boolean => state.getState().waiting.some(({ ref }) => ref === added.ref);
-    if (isWaiting()) return;
-    const order = Math.max(added.at, (state.getState().waiting.at(-1)?.order ?? 0) + 1);
-    const item: QueueItem = { format: 1, order, ...added };
-    await save(item).catch((error: Error) =>
-      Promise.reject(new Refusal('device_save_failed', { cause: error.message })),
-    );
-    if (!isWaiting()) state.setState(({ waiting }) => ({ waiting: [...waiting, item] }));
-  }
+  platform.watchOtherTabs((key, text) => {
+    const before = state.getState();
+    const sent = items.follow(key, text);
+    if (sent) events.onStored(sent, undefined);
+    // The tab that made an item sends it. This one only steps in if that tab has been closed.
+    if (state.getState() !== before && !before.stalled) drainLater(LONGEST_RETRY_MS);
+  });
 
   return {
     state,
     drain,
-    stop: () => cancelRetry?.(),
-
-    async load() {
-      const keys = (await keyValue.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
-      const items = (await keyValue.multiGet(keys))
-        .flatMap(([, text]): QueueItem[] => (text ? [JSON.parse(text)] : []))
-        .sort((a, b) => a.order - b.order);
-      state.setState({
-        waiting: items.filter((item) => !item.refusal),
-        needsAttention: items.filter((item) => item.refusal),
-      });
+    stop() {
+      stopped = true;
+      cancelRetry?.();
     },
 
     async add(item) {
-      await keep(item);
-      // After the receipt has had its frame.
-      platform.later(drain, 0);
+      await items.keep(item);
+      drainLater(0);
     },
 
     async addAndAwait(item) {
-      await keep(item);
+      await items.keep(item);
       const outcome = await new Promise<Outcome | RequestFailure>((resolve) => {
         const cancel = platform.later(() => watchers.get(item.ref)?.({ status: 'queued' }), PATIENCE_MS);
+        const earlier = watchers.get(item.ref);
         watchers.set(item.ref, (result) => {
           cancel();
           watchers.delete(item.ref);
+          earlier?.(result);
           resolve(result);
         });
         void drain();

@@ -4,6 +4,7 @@ import type { StaffUser } from '@/domain/contract/staff';
 import { syncApi, type Changes } from '@/domain/contract/sync';
 import type { Instant } from '@/domain/day';
 import type { Client } from '@/services/http/client';
+import { isRefused } from '@/services/http/failure';
 import type { Platform } from '@/services/platform';
 import type { Queue } from '@/services/queue/queue';
 import { listenForNudges } from './live';
@@ -13,6 +14,7 @@ import type { Unsynced } from './unsynced';
 
 const POLL_WITH_SOCKET_MS = 30_000;
 const POLL_WITHOUT_SOCKET_MS = 3000;
+const NUDGE_GRACE_MS = 500;
 
 export interface FollowerParts {
   platform: Platform;
@@ -22,12 +24,17 @@ export interface FollowerParts {
   accessToken(): Promise<string | undefined>;
   /** A whole new copy is about to be fetched: the till is new, or the server was restored. */
   beforeReload(): Promise<void>;
-  onUser(user: StaffUser): void;
+  /** The user as the server has them now. */
+  onFetched(user: StaffUser): void;
+  /** The user may no longer use the store. */
+  onStoreLost(): void;
 }
 
 export interface Follower {
   /** Resolves once the copy includes everything that the server had when this was called, or a fetch failed. */
   pull(): Promise<void>;
+  /** Pulls, unless the socket's nudge is about to do that anyway. */
+  pullSoon(): void;
   stop(): void;
 }
 
@@ -121,7 +128,7 @@ export function followStore(
       syncedAt: parts.now(),
     };
     publish(update, includedRefs, reloaded, changes);
-    parts.onUser(changes.user);
+    parts.onFetched(changes.user);
     if (reloaded) snapshots.changed();
     else if (cursor !== before.cursor) {
       const products = [...changes.products, ...changes.levels]
@@ -132,18 +139,26 @@ export function followStore(
   }
 
   async function fetchAndListen(): Promise<void> {
-    next = undefined;
     cancelPoll?.();
+    next = cancelPoll = undefined;
     if (stopped) return;
     try {
       await fetchChanges();
       const token = await parts.accessToken();
       if (token && !stopped) nudges.connect(token);
     } catch (failure) {
-      if (!stopped) state.setState({ failure });
+      if (stopped) return;
+      if (isRefused(failure) && failure.code.startsWith('store_')) return parts.onStoreLost();
+      state.setState({ failure });
     }
     const live = nudges.connected && !state.getState().failure;
-    if (!stopped) cancelPoll = platform.later(pull, live ? POLL_WITH_SOCKET_MS : POLL_WITHOUT_SOCKET_MS);
+    const delayMs = live ? POLL_WITH_SOCKET_MS : POLL_WITHOUT_SOCKET_MS;
+    if (!cancelPoll) pollIn(delayMs);
+  }
+
+  function pollIn(delayMs: number): void {
+    cancelPoll?.();
+    if (!stopped) cancelPoll = platform.later(pull, delayMs);
   }
 
   /** One fetch runs at a time, and all who ask meanwhile share the one after it. */
@@ -154,6 +169,7 @@ export function followStore(
   void pull();
   return {
     pull,
+    pullSoon: () => pollIn(nudges.connected ? NUDGE_GRACE_MS : 0),
     stop() {
       stopped = true;
       cancelPoll?.();

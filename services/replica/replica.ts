@@ -27,13 +27,15 @@ export function createReplica(parts: FollowerParts): Replica {
   let unsynced = new Unsynced(undefined);
   let follower: Follower | undefined;
 
-  parts.queue.state.subscribe(({ waiting }) => {
-    if (!unsynced.reconcile(waiting)) return;
+  function recount(): void {
+    if (!unsynced.reconcile(parts.queue.state.getState().waiting)) return;
     state.setState((before) => ({
       levelsRevision: before.levelsRevision + 1,
       customersRevision: before.customersRevision + 1,
     }));
-  });
+  }
+
+  parts.queue.state.subscribe(recount);
 
   return {
     state,
@@ -45,7 +47,12 @@ export function createReplica(parts: FollowerParts): Replica {
       follower = storeId ? followStore(parts, storeId, state, unsynced) : undefined;
     },
     pull: async () => follower?.pull(),
-    acknowledge: (item) => unsynced.acknowledge(item),
+    acknowledge(item) {
+      if (!follower) return;
+      unsynced.acknowledge(item);
+      recount();
+      follower.pullSoon();
+    },
     levelOf: (id) => (state.getState().catalogue.levels.get(id) ?? 0) + (unsynced.stock.get(id) ?? 0),
     unsyncedSalesOf: (id) => 0 - (unsynced.stock.get(id) ?? 0),
     balanceOf: (id) => (state.getState().customers.get(id)?.balance ?? 0) + (unsynced.balances.get(id) ?? 0),

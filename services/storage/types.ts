@@ -1,3 +1,5 @@
+import { Refusal } from '@/domain/refusal';
+
 /** Text under a key. A failed write rejects: nothing here swallows it. */
 export interface TextStore {
   getItem(key: string): Promise<string | null>;
@@ -17,4 +19,8 @@ export async function readCached<Value>(store: TextStore, key: string): Promise<
   } catch {
     return undefined;
   }
+}
+
+export function refuseUnsaved(error: Error): never {
+  throw new Refusal('device_save_failed', { cause: error.message });
 }

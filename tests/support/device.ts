@@ -17,6 +17,7 @@ export function memoryStore() {
 export function nodePlatform(address, overrides = {}) {
   return {
     keyValue: memoryStore(),
+    watchOtherTabs: () => {},
     vault: memoryStore(),
     bulk: memoryStore(),
     fetch,
