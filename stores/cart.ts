@@ -1,0 +1,37 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useStore } from 'zustand';
+import { recordSale } from '@/repositories/sales';
+import { createCarts, type CartsState } from '@/services/carts';
+import { till } from '@/services/device';
+import { onLeavingApp, onSavedElsewhere } from '@/services/storage/watch';
+import type { Account } from '@/services/account';
+
+/** The signed-in user's carts in the chosen store. Every tab of a browser shows the same ones. */
+export const carts = createCarts({
+  keyValue: AsyncStorage,
+  newId: till.newId,
+  nextReceiptNo: till.nextReceiptNo,
+  record: recordSale,
+  later(task, delayMs) {
+    const timer = setTimeout(task, delayMs);
+    return () => clearTimeout(timer);
+  },
+});
+
+function openFor({ user, storeId }: Account): void {
+  void carts.open(user && storeId ? `cart.${user.id}.${storeId}` : undefined);
+}
+
+openFor(till.account.getState());
+till.account.subscribe(openFor);
+onSavedElsewhere((key) => void carts.follow(key));
+onLeavingApp(carts.flush);
+
+export function useCarts<Picked>(pick: (state: CartsState) => Picked): Picked {
+  return useStore(carts.state, pick);
+}
+
+/** Whether there is a cart with something in it, in hand or parked. */
+export function useHasUnsoldCart(): boolean {
+  return useCarts(({ cart, parked }) => cart.lines.length + parked.length > 0);
+}
