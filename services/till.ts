@@ -105,7 +105,15 @@ export function createTill(platform: Platform): Till {
     },
   });
   const items = createQueueItems(platform.keyValue);
-  const attention = createAttention({ client, items, currentUser, onStored });
+  const attention = createAttention({
+    client,
+    items,
+    currentUser,
+    onResent(item, reply) {
+      onStored(item, reply);
+      emit({ type: 'wrote' });
+    },
+  });
   const queue = createQueue(platform, client, items, {
     onStored,
     onRefused(item) {

@@ -8,6 +8,7 @@ import { deviceSettings, till } from '@/services/device';
 import { onNetworkChange } from '@/services/network';
 import { serverAddressIsSetting } from '@/services/server-address';
 import { currentLanguage, usePreferences } from './preferences';
+import { keepReadsOnDevice } from './saved-reads';
 
 const ADDRESS_KEY = 'server-address';
 
@@ -19,6 +20,7 @@ export async function startTill(): Promise<void> {
   const serverAddress = serverAddressIsSetting && (await AsyncStorage.getItem(ADDRESS_KEY));
   if (serverAddress) deviceSettings.setState({ serverAddress });
   await till.start();
+  keepReadsOnDevice();
   onNetworkChange(till.retryNow);
 }
 

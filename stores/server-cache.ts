@@ -32,6 +32,3 @@ till.listen((event) => void (event.type === 'wrote' && serverCache.invalidateQue
 till.connection.subscribe(
   ({ online }) => void (online && serverCache.invalidateQueries({}, { cancelRefetch: false })),
 );
-till.account.subscribe(({ user }, before) => {
-  if (before.user && (user?.id !== before.user.id || user.role !== before.user.role)) serverCache.clear();
-});

@@ -20,10 +20,10 @@ interface AttentionParts {
   client: Client;
   items: QueueItems;
   currentUser(): StaffUser | undefined;
-  onStored(item: QueueItem, reply: unknown): void;
+  onResent(item: QueueItem, reply: unknown): void;
 }
 
-export function createAttention({ client, items, currentUser, onStored }: AttentionParts): Attention {
+export function createAttention({ client, items, currentUser, onResent }: AttentionParts): Attention {
   let reviewing: Promise<void> | undefined;
 
   async function report({ ref, makerId, refusal, ...item }: QueueItem): Promise<boolean> {
@@ -54,7 +54,7 @@ export function createAttention({ client, items, currentUser, onStored }: Attent
       const body = { ...item.body, ...changes, clientRef: item.ref, madeBy: item.makerId };
       try {
         const { data } = await client.sendAs(currentUser()?.id, { method: 'POST', path: item.path, body });
-        onStored({ ...item, body }, data);
+        onResent({ ...item, body }, data);
         await items.remove(item.ref);
       } catch (error) {
         if (isRefused(error) && !item.refusal) {

@@ -2,6 +2,7 @@ import type { OpenRegister } from '@/domain/contract/sync';
 import { fromDecimalText } from '@/domain/fixed-point';
 import { MONEY_PLACES, type Minor } from '@/domain/money';
 import { QUANTITY_PLACES, type Milli } from '@/domain/quantity';
+import { customerIdIn } from '@/services/queue/contents';
 import type { QueueItem } from '@/services/queue/item';
 
 interface WireSale {
@@ -78,7 +79,7 @@ export class Unsynced {
     if (sign === 1) this.counted.set(item.ref, item);
     else this.counted.delete(item.ref);
 
-    if (item.kind === 'collection') add(this.balances, item.path.split('/')[2] ?? '', -sign * item.amount);
+    if (item.kind === 'collection') add(this.balances, customerIdIn(item) ?? '', -sign * item.amount);
     if (item.kind !== 'sale') return true;
     const { customerId, lines, payments } = item.body as unknown as WireSale;
     for (const { productId, quantity } of item.storeId === this.storeId ? lines : []) {
