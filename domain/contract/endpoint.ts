@@ -15,6 +15,8 @@ export interface Endpoint {
   body?: z.ZodType;
   /** The body is a file of at most this many bytes, sent as application/octet-stream. */
   uploadLimit?: number;
+  /** A POST only because its input is too long for an address. */
+  readOnly?: true;
   reply: z.ZodType;
   /** A list's reply is already the whole `{ data, nextCursor }` envelope. */
   paged?: true;

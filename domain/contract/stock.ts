@@ -178,6 +178,7 @@ export const stockApi = {
     path: '/stock/standings',
     summary: 'Where products stood at given times, and stand now. It changes nothing',
     access: 'adjustStock',
+    readOnly: true,
     body: z.object({
       storeId: field.id,
       lines: linesOf(z.object({ productId: field.id, at: field.instant })),

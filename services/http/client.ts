@@ -75,7 +75,7 @@ export function createClient({ transport, keyring, ...parts }: ClientParts): Cli
       const request = toWire(endpoint, input);
       if (endpoint.access === 'public') return fromWire(endpoint, await transport.exchange(request));
       const envelope = await sendAs(parts.currentUserId(), request);
-      if (endpoint.method !== 'GET') parts.onWrite();
+      if (endpoint.method !== 'GET' && !endpoint.readOnly) parts.onWrite();
       return fromWire(endpoint, envelope);
     },
   };
