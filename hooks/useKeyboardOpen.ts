@@ -6,7 +6,8 @@ export function useKeyboardOpen(): boolean {
   const [open, setOpen] = useState(false);
   useEffect(() => {
     const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', () => setOpen(true)),
+      // iOS also reports the empty keyboard of the field that waits for a scanner.
+      Keyboard.addListener('keyboardDidShow', ({ endCoordinates }) => setOpen(endCoordinates.height > 100)),
       Keyboard.addListener('keyboardDidHide', () => setOpen(false)),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());

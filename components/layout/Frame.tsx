@@ -2,6 +2,7 @@ import { usePathname } from 'expo-router';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { mayLeave } from '@/components/form/useUnsavedGuard';
+import { ScanCatcher } from '@/components/scan/ScanCatcher';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { makeStyles, useLayout } from '@/theme';
 import { FrameContext, type FrameExtras } from './frame-context';
@@ -42,6 +43,7 @@ export function Frame({ sections, account, storeName, onSwitchStore, banner }: P
         </FrameContext>
       </View>
       {tabs && <TabBar sections={sections} current={current} onOpen={open} />}
+      <ScanCatcher />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScanCatcher } from '@/components/scan/ScanCatcher';
 import { useModalAnimation } from '@/hooks/useModalAnimation';
 import { makeStyles, radius, space } from '@/theme';
 
@@ -59,6 +60,7 @@ export function Overlay({ label, onClose, maxWidth, atBottom, tall, testID, chil
           </View>
         </View>
       </KeyboardAvoidingView>
+      <ScanCatcher />
     </Modal>
   );
 }

@@ -1,5 +1,6 @@
 import { useId, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useScanGuard, type FieldKeys } from '@/hooks/useScanGuard';
 import { useStrings } from '@/hooks/useStrings';
 import { kitStrings } from '@/locales/kit';
 import { fontFamily, makeStyles, space, useTheme } from '@/theme';
@@ -16,6 +17,8 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   trailing?: ReactNode;
   /** Bold, right-aligned digits. */
   numeric?: boolean;
+  /** Helps to tell a scan from typing. It follows `numeric` unless given. */
+  keys?: FieldKeys;
   ref?: Ref<TextInput>;
 }
 
@@ -30,6 +33,7 @@ export function TextField({
   suffix,
   trailing,
   numeric,
+  keys = numeric ? 'number' : 'text',
   secureTextEntry,
   onFocus,
   onBlur,
@@ -42,6 +46,7 @@ export function TextField({
   const noteId = useId();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
+  const scanGuard = useScanGuard(input, keys);
   const described = {
     'aria-invalid': Boolean(error),
     'aria-required': required,
@@ -68,6 +73,7 @@ export function TextField({
           submitBehavior={input.multiline ? 'newline' : input.onSubmitEditing ? 'submit' : 'blurAndSubmit'}
           blurOnSubmit={false}
           {...input}
+          {...scanGuard}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);

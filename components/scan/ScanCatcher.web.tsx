@@ -1,0 +1,4 @@
+/** A browser hears keys with no field focused. */
+export function ScanCatcher(): null {
+  return null;
+}

@@ -1,0 +1,13 @@
+/** Why there is no picture. */
+export type CameraTrouble = 'denied' | 'insecure' | 'absent' | 'failed';
+
+export type CameraStatus =
+  { state: 'starting' } | { state: 'live'; hasTorch: boolean } | { state: CameraTrouble };
+
+/** The picture fills its parent. The camera runs for as long as this is mounted. */
+export interface ViewfinderProps {
+  torch: boolean;
+  /** Called for every frame that shows a code. `seenAt` is in milliseconds, on a clock of the camera's own. */
+  onSighting: (code: string, seenAt: number) => void;
+  onStatus: (status: CameraStatus) => void;
+}

@@ -1,0 +1,48 @@
+import { strings } from './strings';
+
+export const scanStrings = strings({
+  en: {
+    field: 'Scan, type a code or search',
+    camera: 'Camera scanner',
+    showCamera: 'Show the camera',
+    hideCamera: 'Hide the camera',
+    torchOn: 'Turn the torch on',
+    torchOff: 'Turn the torch off',
+    scanWithCamera: 'Scan with the camera',
+    aim: 'Hold the barcode inside the frame.',
+    denied: 'Camera access off',
+    deniedHint: 'A scanner or a typed code still works.',
+    insecure: 'The camera needs HTTPS',
+    insecureHint: 'Browsers keep it off over plain HTTP. A scanner or a typed code still works.',
+    absent: 'No camera found',
+    absentHint: 'Use a scanner or type the code.',
+    failed: 'The camera did not start',
+    failedHint: 'Close any other app that is using it.',
+    openSettings: 'Open settings',
+    allowTitle: 'Allow the camera',
+    allowSteps:
+      'Press the icon to the left of the address at the top of the browser, and set Camera to Allow. If it is still off, allow the browser to use the camera in the system’s privacy settings.',
+  },
+  tr: {
+    field: 'Okutun, kod yazın veya arayın',
+    camera: 'Kameralı okuyucu',
+    showCamera: 'Kamerayı göster',
+    hideCamera: 'Kamerayı gizle',
+    torchOn: 'Feneri aç',
+    torchOff: 'Feneri kapat',
+    scanWithCamera: 'Kamerayla okut',
+    aim: 'Barkodu çerçevenin içinde tutun.',
+    denied: 'Kamera erişimi kapalı',
+    deniedHint: 'Okuyucu kullanabilir veya kodu yazabilirsiniz.',
+    insecure: 'Kamera için HTTPS gerekir',
+    insecureHint: 'Tarayıcılar düz HTTP’de kamerayı açmaz. Okuyucu kullanabilir veya kodu yazabilirsiniz.',
+    absent: 'Kamera bulunamadı',
+    absentHint: 'Okuyucu kullanın veya kodu yazın.',
+    failed: 'Kamera başlatılamadı',
+    failedHint: 'Kamerayı kullanan diğer uygulamaları kapatın.',
+    openSettings: 'Ayarları aç',
+    allowTitle: 'Kameraya izin verin',
+    allowSteps:
+      'Tarayıcının üstünde, adresin solundaki simgeye basın ve Kamera için İzin ver’i seçin. Hâlâ kapalıysa sistemin gizlilik ayarlarından tarayıcıya kamera izni verin.',
+  },
+});
