@@ -1,5 +1,8 @@
 import { authRoutes } from './auth/routes';
+import { cashRoutes } from './cash/routes';
 import { categoryRoutes } from './categories/routes';
+import { customerRoutes } from './customers/routes';
+import { historyRoutes } from './history/routes';
 import type { Route } from './http/route';
 import { productRoutes } from './products/routes';
 import { registerRoutes } from './registers/routes';
@@ -12,7 +15,10 @@ import { syncRoutes } from './sync/routes';
 
 export const ROUTES: Route[] = [
   ...authRoutes,
+  ...cashRoutes,
   ...categoryRoutes,
+  ...customerRoutes,
+  ...historyRoutes,
   ...productRoutes,
   ...registerRoutes,
   ...saleRoutes,

@@ -3,13 +3,17 @@ import type { Page } from '@/domain/contract/endpoint';
 import { Refusal } from '@/domain/refusal';
 import { searchWords } from '@/domain/search';
 
-const DEFAULT_PAGE_SIZE = 100;
+export const DEFAULT_PAGE_SIZE = 100;
 
 export interface PageRequest {
   limit?: number;
   cursor?: string;
 }
 type KeyValue = string | number;
+
+export function writeCursor(key: unknown[]): string {
+  return Buffer.from(JSON.stringify(key)).toString('base64url');
+}
 
 export function readCursor(cursor: string, length: number): KeyValue[] {
   try {
@@ -45,7 +49,7 @@ export async function fetchPage<Schema, From extends keyof Schema, Row>(
   const next = last && keys.map((key) => last[key.slice(key.indexOf('.') + 1)]);
   return {
     data: rows.slice(0, limit),
-    nextCursor: next ? Buffer.from(JSON.stringify(next)).toString('base64url') : null,
+    nextCursor: next ? writeCursor(next) : null,
   };
 }
 

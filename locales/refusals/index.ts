@@ -1,6 +1,7 @@
 import type { Strings } from '@/locales/strings';
 import { accountRefusals } from './accounts';
 import { inputRefusals } from './input';
+import { moneyRefusals } from './money';
 import { productRefusals } from './products';
 import { registerRefusals } from './registers';
 import { requestRefusals } from './requests';
@@ -10,6 +11,7 @@ import { stockRefusals } from './stock';
 const tables = [
   accountRefusals,
   inputRefusals,
+  moneyRefusals,
   productRefusals,
   registerRefusals,
   requestRefusals,

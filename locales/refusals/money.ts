@@ -1,0 +1,36 @@
+import { strings } from '@/locales/strings';
+
+export const moneyRefusals = strings({
+  en: {
+    return_empty: 'Choose what is coming back',
+    return_too_many: 'Only {{left}} of {{name}} is left to return',
+    line_not_in_sale: 'This line is not part of the sale',
+    nothing_left_to_refund: 'Everything in this sale has already been refunded',
+    adjustment_zero: 'Enter an amount other than 0',
+    payout_too_large: 'The customer is owed only {{amount}}',
+    collection_not_found: 'This collection was not found',
+    cash_entry_not_found: 'This entry was not found',
+    already_reversed: 'This has already been reversed',
+    reversal_is_final: 'A reversal cannot be reversed. Enter the record again instead',
+    safe_needs_drawer_cash: 'Only cash in the drawer can move to or from the safe',
+    category_reserved: 'This word is kept for safe moves. Choose another',
+    not_own_session: 'A cashier can record this only in a register session that they opened',
+    late_cash_needs_manager: 'The register has closed since, so a manager must send this entry',
+  },
+  tr: {
+    return_empty: 'İade edilecek ürünleri seçin',
+    return_too_many: '{{name}} için iade edilebilecek miktar en fazla {{left}}',
+    line_not_in_sale: 'Bu satır bu satışa ait değil',
+    nothing_left_to_refund: 'Bu satışın tamamı zaten iade edildi',
+    adjustment_zero: 'Sıfırdan farklı bir tutar girin',
+    payout_too_large: 'Müşterinin alacağı yalnızca {{amount}}',
+    collection_not_found: 'Bu tahsilat bulunamadı',
+    cash_entry_not_found: 'Bu kayıt bulunamadı',
+    already_reversed: 'Bu kayıt zaten geri alındı',
+    reversal_is_final: 'Ters kayıt geri alınamaz. Bunun yerine kaydı yeniden girin',
+    safe_needs_drawer_cash: 'Ana kasa transferi yalnızca çekmecedeki nakitle yapılır',
+    category_reserved: 'Bu sözcük ana kasa transferlerine ayrılmış. Başka bir ad seçin',
+    not_own_session: 'Kasiyer bunu yalnızca kendi açtığı kasa oturumuna kaydedebilir',
+    late_cash_needs_manager: 'Kasa bu arada kapandığı için bu kaydı bir müdür göndermeli',
+  },
+});
