@@ -33,8 +33,10 @@ function clientOf(app, token) {
 /** The real routes on an empty database. Without `now`, the clock is the real one. */
 export async function startServer({ now = undefined, location = undefined } = {}) {
   const scratch = location ? { location, drop: async () => {} } : await scratchDatabase();
-  let frozen = now && Date.parse(now);
-  const clock = () => frozen ?? Date.now();
+  let source = Date.now;
+  const clock = () => source();
+  const freezeAt = (time) => void (source = () => time);
+  if (now) freezeAt(Date.parse(now));
   const database = await openDatabase(scratch.location, clock);
   const tokens = await loadTokens(database, clock);
   const app = await buildApp({ database, clock, tokens, fastify: { logger: { level: 'error' } } });
@@ -42,8 +44,10 @@ export async function startServer({ now = undefined, location = undefined } = {}
     app,
     database,
     clock,
-    setTime: (time) => void (frozen = new Date(time).getTime()),
-    advance: (milliseconds) => void (frozen = clock() + milliseconds),
+    tokens,
+    setTime: (time) => freezeAt(new Date(time).getTime()),
+    advance: (milliseconds) => freezeAt(clock() + milliseconds),
+    followClock: (other) => void (source = other),
     anonymous: clientOf(app, () => undefined),
     withToken: (token) => clientOf(app, () => token),
     /** Its token is always fresh, so that a test can move the clock by days. */
