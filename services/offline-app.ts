@@ -1,0 +1,8 @@
+export interface Activity {
+  inMidSale(): boolean;
+  /** The screen holds nothing that a reload would lose. */
+  atRest(): boolean;
+}
+
+/** A phone has the app installed already, and updates it through its own store. */
+export function keepAppOffline(_activity: Activity): void {}
