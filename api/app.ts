@@ -1,5 +1,5 @@
+import compress from '@fastify/compress';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
-import { serializerCompiler } from 'fastify-type-provider-zod';
 import type { ZodType } from 'zod';
 import { CLOCK_HEADER } from '@/domain/contract/sync';
 import { notFound } from '@/domain/refusal';
@@ -8,8 +8,13 @@ import type { Clock, Database } from './db/database';
 import { sendError } from './http/errors';
 import { mount } from './http/mount';
 import type { Services } from './http/route';
+import { describeApi } from './openapi';
 import { ROUTES } from './routes';
+import { SECURITY_HEADERS } from './security-headers';
 import { serveNudges } from './sync/live';
+
+/** Smaller replies cross a shop's network faster than they compress. */
+const COMPRESS_FROM_BYTES = 16_384;
 
 export interface AppOptions {
   database: Database;
@@ -24,7 +29,12 @@ async function serveApi(api: FastifyInstance, services: Services): Promise<void>
     const result = schema.safeParse(input);
     return result.success ? { value: result.data } : { error: result.error };
   });
-  api.setSerializerCompiler(serializerCompiler);
+  api.setSerializerCompiler<ZodType>(({ schema }) => (reply) => {
+    const result = schema.safeEncode(reply);
+    // Thrown as it is, a schema's error would be taken for the caller's mistake.
+    if (!result.success) throw new Error(`The reply does not fit its schema: ${result.error.message}`);
+    return JSON.stringify(result.data);
+  });
   api.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_, body, done) =>
     done(null, body),
   );
@@ -34,7 +44,18 @@ async function serveApi(api: FastifyInstance, services: Services): Promise<void>
     reply.header(CLOCK_HEADER, services.clock()).header('cache-control', 'no-store');
     done();
   });
+  await api.register(compress, {
+    threshold: COMPRESS_FROM_BYTES,
+    encodings: ['gzip'],
+    zlibOptions: { level: 1 },
+    globalDecompression: false,
+  });
 
+  let description: string | undefined;
+  api.get('/openapi.json', async (_, reply) => {
+    description ??= JSON.stringify(describeApi(ROUTES.map((route) => route.endpoint)));
+    return reply.type('application/json').send(description);
+  });
   api.get('/health', async () => ({ data: { ready: true } }));
   for (const route of ROUTES) mount(api, route, services);
   await serveNudges(api, services);
@@ -48,6 +69,10 @@ export async function buildApp({
   fastify,
 }: AppOptions): Promise<FastifyInstance> {
   const app = Fastify(fastify);
+  app.addHook('onRequest', (_, reply, done) => {
+    reply.headers(SECURITY_HEADERS);
+    done();
+  });
   const services = { database, clock, tokens: tokens ?? (await loadTokens(database, clock)) };
   void app.register((api) => serveApi(api, services), { prefix: '/api' });
   return app;

@@ -1,14 +1,4 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-
-/** CHROMIUM_PATH, or a Chromium on PATH. Without either, Playwright uses its own. */
-export function findChromium() {
-  const folders = (process.env.PATH ?? '').split(path.delimiter);
-  const candidates = NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name)));
-  return process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
-}
+import { findChromium } from '@/scripts/chromium';
 
 export function chromiumOptions(extraFlags = []) {
   return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic', ...extraFlags] };
