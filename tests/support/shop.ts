@@ -10,7 +10,7 @@ import { scratchDatabase } from './database';
 export const PASSWORD = 'correct horse battery';
 
 /** Calls the API as one user, in wire format. `send` gives the whole reply; the verbs give `data` or throw. */
-function clientOf(app, token) {
+export function clientOf(app, token) {
   async function send(method, path, payload?, headers = {}) {
     const bearer = await token();
     const reply = await app.inject({
