@@ -34,7 +34,7 @@ interface Props {
   onClose: () => void;
 }
 
-const REASONS = ['receipt', 'count', 'damage'] as const;
+export const REASONS = ['receipt', 'count', 'damage'] as const;
 
 /** One adjustment of one product. Render it only while it is open. */
 export function AdjustDialog({

@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 export interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** A note or an explanation, which is never cut short. */
+  remark?: string;
   icon?: IconName;
   accent?: Accent;
   /** An amount or quantity at the far end. */
@@ -28,6 +30,7 @@ export interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  remark,
   icon,
   accent,
   value,
@@ -53,6 +56,7 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {remark ? <Text variant="caption">{remark}</Text> : null}
       </View>
       {value || detail ? (
         <View style={styles.figures}>

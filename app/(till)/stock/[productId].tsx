@@ -1,0 +1,1 @@
+export { ProductStockScreen as default } from '@/components/stock/ProductStockScreen';
