@@ -11,6 +11,7 @@ import { staffRoutes } from './staff/routes';
 import { stockRoutes } from './stock/routes';
 import { storeRoutes } from './stores/routes';
 import { refusedItemRoutes } from './sync/refused-items';
+import { summaryRoutes } from './summary/routes';
 import { syncRoutes } from './sync/routes';
 
 export const ROUTES: Route[] = [
@@ -25,6 +26,7 @@ export const ROUTES: Route[] = [
   ...staffRoutes,
   ...stockRoutes,
   ...storeRoutes,
+  ...summaryRoutes,
   ...syncRoutes,
   ...refusedItemRoutes,
 ];

@@ -15,6 +15,8 @@ export interface Span {
   end: Instant;
 }
 
+export const ALL_TIME: Span = { start: 0, end: Number.MAX_SAFE_INTEGER };
+
 /** A date whose UTC fields show the wall clock in the zone. */
 export function wallClock(at: Instant, timeZone: string): Date {
   return new Date(at + tzOffset(timeZone, new Date(at)) * MINUTE);
@@ -38,6 +40,29 @@ function startOf(day: Day, timeZone: string): Instant {
 /** The days from `from` to `to`, both included. A day may last 23 or 25 hours. */
 export function spanOfDays(from: Day, to: Day, timeZone: string): Span {
   return { start: startOf(from, timeZone), end: startOf(shiftDay(to, 1), timeZone) };
+}
+
+/** Every zone's clock changes by whole half hours, so the hours of any day are made of these. */
+export const HALF_HOUR = 30 * MINUTE;
+
+/** The hours that the wall clock shows in a day. One that comes twice is listed twice. */
+export function hoursOfDay(day: Day, timeZone: string): Span[] {
+  const { start, end } = spanOfDays(day, day, timeZone);
+  const hours: Span[] = [];
+  let shown: number | undefined;
+  for (let at = start; at < end; at += HALF_HOUR) {
+    const clock = wallClock(at, timeZone);
+    if (clock.getUTCHours() === shown && clock.getUTCMinutes() > 0) hours.at(-1)!.end += HALF_HOUR;
+    else hours.push({ start: at, end: at + HALF_HOUR });
+    shown = clock.getUTCHours();
+  }
+  return hours;
+}
+
+/** When the wall clock showed the same time a week earlier. */
+export function weekBefore(at: Instant, timeZone: string): Instant {
+  const earlier = at - 7 * DAY;
+  return earlier + (tzOffset(timeZone, new Date(at)) - tzOffset(timeZone, new Date(earlier))) * MINUTE;
 }
 
 export function isTimeZone(name: string): boolean {

@@ -1,5 +1,10 @@
 import type { ReplyOf } from '@/domain/contract/endpoint';
-import { registersApi } from '@/domain/contract/registers';
+import {
+  registersApi,
+  type CloseRegisterInput,
+  type CurrentSession,
+  type RegisterSession,
+} from '@/domain/contract/registers';
 import type { Minor } from '@/domain/money';
 import { till } from '@/services/device';
 
@@ -15,4 +20,12 @@ export async function openRegister(opening: {
 
 export function fetchLastCount(storeId: string): Promise<ReplyOf<typeof registersApi.last>> {
   return till.client.call(registersApi.last, { query: { storeId } });
+}
+
+export function fetchCurrentSession(storeId: string): Promise<CurrentSession | null> {
+  return till.client.call(registersApi.current, { query: { storeId } });
+}
+
+export function closeRegister(id: string, body: CloseRegisterInput): Promise<RegisterSession> {
+  return till.client.call(registersApi.close, { params: { id }, body });
 }

@@ -1,9 +1,10 @@
-import { requireStore } from '@/api/auth/actor';
 import { route } from '@/api/http/route';
+import { tallyOf } from '@/api/summary/parts';
 import { registersApi } from '@/domain/contract/registers';
-import { conflict } from '@/domain/refusal';
+import { ALL_TIME } from '@/domain/day';
+import { closeRegister } from './close';
 import { openRegister } from './open';
-import { findOpenSession, requireOpening } from './placement';
+import { findOpenSession } from './placement';
 import { lastCount, loadSession } from './sessions';
 
 export const registerRoutes = [
@@ -11,37 +12,18 @@ export const registerRoutes = [
     database.write((tx) => openRegister(tx, actor, body)),
   ),
 
-  route(registersApi.current, ({ database, query }) =>
+  route(registersApi.current, ({ database, query: { storeId } }) =>
     database.read(async (db) => {
-      const open = await findOpenSession(db, query.storeId);
-      return open ? loadSession(db, open.id) : null;
+      const open = await findOpenSession(db, storeId);
+      if (!open) return null;
+      const unsettled = await tallyOf(db, { storeIds: [storeId], span: ALL_TIME }, { figure: 'unsettled' });
+      return { ...(await loadSession(db, open.id)), unsettled };
     }),
   ),
 
   route(registersApi.last, ({ database, query }) => database.read((db) => lastCount(db, query.storeId))),
 
   route(registersApi.close, ({ database, actor, params, body }) =>
-    database.write(async (tx) => {
-      const { sessionId, storeId } = await requireOpening(tx.db, params.id);
-      requireStore(actor, storeId);
-      const session = await loadSession(tx.db, sessionId);
-      if (session.status === 'closed')
-        throw conflict('register_already_closed', { name: session.closedByName ?? '' });
-
-      await tx.db
-        .updateTable('registerSessions')
-        .set({
-          status: 'closed',
-          closedBy: actor.id,
-          closedAt: Math.max(tx.now, session.openedAt),
-          countedCash: body.countedCash,
-          expectedAtClose: session.expectedCash,
-          note: body.note ?? '',
-        })
-        .where('id', '=', sessionId)
-        .execute();
-      tx.nudge(storeId);
-      return loadSession(tx.db, sessionId);
-    }),
+    database.write((tx) => closeRegister(tx, actor, params.id, body)),
   ),
 ];

@@ -2,15 +2,17 @@ import type { NotNull } from 'kysely';
 import type { Db, Tables } from '@/api/db/tables';
 import type { ReplyOf } from '@/domain/contract/endpoint';
 import type { registersApi, RegisterSession } from '@/domain/contract/registers';
-import { expectedCashOf, noCashFlows, SAFE_CATEGORY, type CashFlow, type CashFlows } from '@/domain/drawer';
+import { expectedCashOf, noCashFlows, type CashFlows } from '@/domain/drawer';
+import { kindOfEntry } from '@/domain/records';
 import { notFound } from '@/domain/refusal';
 
 const PAYMENT_FLOWS = { sale: 'cashSales', refund: 'cashRefunds', collection: 'cashCollections' } as const;
-
-export function flowOfEntry({ type, category }: Pick<Tables['cashEntries'], 'type' | 'category'>): CashFlow {
-  if (category === SAFE_CATEGORY) return type === 'income' ? 'fromSafe' : 'toSafe';
-  return type === 'income' ? 'cashIncome' : 'cashExpenses';
-}
+const ENTRY_FLOWS = {
+  income: 'cashIncome',
+  expense: 'cashExpenses',
+  fromSafe: 'fromSafe',
+  toSafe: 'toSafe',
+} as const;
 
 async function cashFlowsOf(db: Db, sessionIds: string[]): Promise<Map<string | null, CashFlows>> {
   const flows = new Map<string | null, CashFlows>(sessionIds.map((id) => [id, noCashFlows()]));
@@ -30,7 +32,7 @@ async function cashFlowsOf(db: Db, sessionIds: string[]): Promise<Map<string | n
     .where('method', '=', 'cash')
     .groupBy(['sessionId', 'type', 'category'])
     .execute();
-  for (const row of entries) flows.get(row.sessionId)![flowOfEntry(row)] += row.amount;
+  for (const row of entries) flows.get(row.sessionId)![ENTRY_FLOWS[kindOfEntry(row)]] += row.amount;
   return flows;
 }
 
@@ -71,11 +73,12 @@ export async function loadSession(db: Db, id: string): Promise<RegisterSession> 
 export async function lastCount(db: Db, storeId: string): Promise<ReplyOf<typeof registersApi.last>> {
   const last = await db
     .selectFrom('registerSessions')
-    .select(['countedCash', 'closedAt'])
+    .innerJoin('staff', 'staff.id', 'closedBy')
+    .select(['registerSessions.id', 'countedCash', 'closedAt', 'displayName as closedByName'])
     .where('storeId', '=', storeId)
     .where('status', '=', 'closed')
     .orderBy('openedAt', 'desc')
-    .orderBy('id', 'desc')
+    .orderBy('registerSessions.id', 'desc')
     .limit(1)
     .$narrowType<{ countedCash: NotNull; closedAt: NotNull }>()
     .executeTakeFirst();

@@ -5,6 +5,9 @@ import * as field from './fields';
 
 export const cashFlows = z.record(z.enum(CASH_FLOWS), field.money);
 
+export const tally = z.object({ count: z.number(), total: field.money });
+export type Tally = z.output<typeof tally>;
+
 export const registerSession = z.object({
   id: z.string(),
   storeId: z.string(),
@@ -38,6 +41,20 @@ export const openRegisterInput = z.object({
   madeBy: field.queuedFields.madeBy,
 });
 
+export const closeRegisterInput = z.object({
+  countedCash: field.moneyFromZero,
+  note: field.note.optional(),
+  /** With it, the request can be repeated after a lost reply. */
+  clientRef: field.id.optional(),
+  /** The figure that the user counted against. The close is refused if it has moved since. */
+  expectedCash: field.money.optional(),
+});
+export type CloseRegisterInput = z.output<typeof closeRegisterInput>;
+
+/** `unsettled` is the store's refused queue items, which are in none of the sums. */
+const currentSession = registerSession.extend({ unsettled: tally });
+export type CurrentSession = z.output<typeof currentSession>;
+
 export const registersApi = {
   open: endpoint({
     method: 'POST',
@@ -53,7 +70,7 @@ export const registersApi = {
     summary: 'The open register session with its live expected cash, or null',
     access: 'runRegister',
     query: z.object({ storeId: field.id }),
-    reply: registerSession.nullable(),
+    reply: currentSession.nullable(),
   }),
   last: endpoint({
     method: 'GET',
@@ -61,14 +78,16 @@ export const registersApi = {
     summary: 'The count at the last close, which the next opening suggests, or null',
     access: 'runRegister',
     query: z.object({ storeId: field.id }),
-    reply: z.object({ countedCash: field.money, closedAt: field.instant }).nullable(),
+    reply: z
+      .object({ id: z.string(), countedCash: field.money, closedAt: field.instant, closedByName: z.string() })
+      .nullable(),
   }),
   close: endpoint({
     method: 'POST',
     path: '/registers/:id/close',
     summary: 'Close the register with the counted cash',
     access: 'runRegister',
-    body: z.object({ countedCash: field.moneyFromZero, note: field.note.optional() }),
+    body: closeRegisterInput,
     reply: registerSession,
   }),
 };

@@ -1,0 +1,106 @@
+import type { Actor } from '@/api/auth/actor';
+import { loadBusiness } from '@/api/business/business';
+import type { Db, Tables } from '@/api/db/tables';
+import type { DailySummary } from '@/domain/contract/summary';
+import { dayOf, hoursOfDay, shiftDay, spanOfDays, weekBefore, type Day, type Instant } from '@/domain/day';
+import { scale, sum, sumOf } from '@/domain/fixed-point';
+import type { Minor } from '@/domain/money';
+import { METHODS, paidBy, type Method } from '@/domain/payments';
+import { can } from '@/domain/permissions';
+import { kindOfEntry, type EntryKind } from '@/domain/records';
+import { goodsFigures } from './goods';
+import { tallyOf } from './parts';
+import { drawerFigures } from './sessions';
+import { dayScope, entriesIn, paymentsIn, summed, type Scope } from './sources';
+import { netSalesOf, takingsOf } from './takings';
+
+type EntryFigures = Pick<
+  DailySummary,
+  'income' | 'incomeByCategory' | 'expenses' | 'expensesByCategory' | 'toSafe' | 'fromSafe'
+>;
+
+async function byMethod(
+  db: Db,
+  scope: Scope,
+  kind: Tables['payments']['kind'],
+): Promise<Record<Method, Minor>> {
+  const rows = await paymentsIn(db, scope, kind)
+    .select(['method', summed('amount').as('amount')])
+    .groupBy('method')
+    .execute();
+  return Object.fromEntries(METHODS.map((method) => [method, paidBy(method, rows)])) as Record<Method, Minor>;
+}
+
+async function entryFigures(db: Db, scope: Scope): Promise<EntryFigures> {
+  const rows = await entriesIn(db, scope)
+    .select(['type', 'category', summed('amount').as('total')])
+    .groupBy(['type', 'category'])
+    .orderBy('total', 'desc')
+    .orderBy('category')
+    .execute();
+  const ofKind = (kind: EntryKind) => rows.filter((row) => kindOfEntry(row) === kind);
+  const totalOf = (kind: EntryKind): Minor => sumOf(ofKind(kind), (row) => row.total);
+  return {
+    income: totalOf('income'),
+    incomeByCategory: ofKind('income'),
+    expenses: totalOf('expense'),
+    expensesByCategory: ofKind('expense'),
+    toSafe: totalOf('toSafe'),
+    fromSafe: totalOf('fromSafe'),
+  };
+}
+
+/** A morning beside a whole day would always look like a fall, so today is compared only as far as it has got. */
+async function weekBeforeOf(
+  db: Db,
+  scope: Scope,
+  { day, now, timeZone }: { day: Day; now: Instant; timeZone: string },
+): Promise<DailySummary['weekBefore']> {
+  const date = shiftDay(day, -7);
+  const span = spanOfDays(date, date, timeZone);
+  const soFar = dayOf(now, timeZone) === day;
+  if (soFar) span.end = Math.min(span.end, weekBefore(now, timeZone) + 1);
+  return { date, soFar, netSales: await netSalesOf(db, { ...scope, span }) };
+}
+
+/** Give it one snapshot, so that its figures agree with each other. */
+export async function dailySummaryOf(
+  db: Db,
+  actor: Actor,
+  query: { storeId?: string; date: Day },
+  now: Instant,
+): Promise<DailySummary> {
+  const { timeZone } = await loadBusiness(db);
+  const { date } = query;
+  const scope = dayScope(actor, query, timeZone);
+  const { returns, ...takings } = await takingsOf(db, scope, hoursOfDay(date, timeZone));
+  const { salesCount, grossSales, netSales, voids } = takings;
+  const { costOfGoods, ...goods } = await goodsFigures(db, scope);
+  const { cash, card, transfer } = await byMethod(db, scope, 'collection');
+  const late = await tallyOf(db, scope, { figure: 'late' });
+
+  return {
+    date,
+    storeId: query.storeId ?? null,
+    ownOnly: scope.ownerId !== undefined,
+    computedAt: now,
+    ...takings,
+    ...goods,
+    ...(can(actor.role, 'viewCosts') && { costOfGoods, grossProfit: netSales - costOfGoods }),
+    averageBasket: salesCount === 0 ? 0 : scale(grossSales, 1, salesCount),
+    salesByMethod: await byMethod(db, scope, 'sale'),
+    returns: {
+      count: returns.count + voids.count,
+      total: returns.total + voids.total,
+      byMethod: await byMethod(db, scope, 'refund'),
+    },
+    weekBefore: await weekBeforeOf(db, scope, { day: date, now, timeZone }),
+    collections: sum([cash, card, transfer]),
+    collectionsByMethod: { cash, card, transfer },
+    ...(await entryFigures(db, scope)),
+    ...(await drawerFigures(db, scope)),
+    late,
+    takenAfterClosing: late.count === 0 ? late : await tallyOf(db, scope, { figure: 'takenAfterClosing' }),
+    unsettled: await tallyOf(db, scope, { figure: 'unsettled' }),
+  };
+}
