@@ -3,6 +3,7 @@ import { cashRoutes } from './cash/routes';
 import { categoryRoutes } from './categories/routes';
 import { customerRoutes } from './customers/routes';
 import { historyRoutes } from './history/routes';
+import { homeRoutes } from './home/routes';
 import type { Route } from './http/route';
 import { productRoutes } from './products/routes';
 import { registerRoutes } from './registers/routes';
@@ -20,6 +21,7 @@ export const ROUTES: Route[] = [
   ...categoryRoutes,
   ...customerRoutes,
   ...historyRoutes,
+  ...homeRoutes,
   ...productRoutes,
   ...registerRoutes,
   ...saleRoutes,

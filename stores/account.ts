@@ -29,6 +29,10 @@ export async function chooseServerAddress(serverAddress: string): Promise<void> 
   await AsyncStorage.setItem(ADDRESS_KEY, serverAddress);
 }
 
+export function useServerAddress(): string {
+  return useStore(deviceSettings, (settings) => settings.serverAddress);
+}
+
 export function useAccount<Picked>(pick: (account: Account) => Picked): Picked {
   return useStore(till.account, pick);
 }

@@ -8,9 +8,8 @@ import type { Db } from '@/api/db/tables';
 import { DEFAULT_SCALE_PREFIXES } from '@/domain/barcodes';
 import type { setupInput } from '@/domain/contract/auth';
 import { conflict, Refusal } from '@/domain/refusal';
+import { isLoopback } from '@/domain/server-link';
 import { digest } from './secrets';
-
-const LOOPBACK = /^(localhost|\[?::1\]?|(::ffff:)?127(\.\d+){3})$/;
 
 /** A proxy, or a page that rebinds its name to 127.0.0.1, also connects from this machine. */
 export function isFromThisMachine(request: FastifyRequest): boolean {
@@ -21,7 +20,7 @@ export function isFromThisMachine(request: FastifyRequest): boolean {
     request.hostname,
     ...(origin ? [URL.parse(origin)?.hostname] : []),
   ];
-  return !relayed && names.every((name) => LOOPBACK.test(name ?? ''));
+  return !relayed && names.every((name) => isLoopback(name ?? ''));
 }
 
 /** The one-time code that lets another device set the server up. There is none once a business exists. */

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { usePageTitle } from '@/hooks/usePageTitle';
 import { columnWidth, makeStyles, radius, space, useTheme } from '@/theme';
+import { LanguageSwitch } from './LanguageSwitch';
 import { ThemeSwitch } from './ThemeSwitch';
 
 interface Props {
@@ -47,8 +48,9 @@ export function EntryScreen({ title, subtitle, children }: Props): ReactElement 
               </Column>
               {children}
               {!keyboardOpen && (
-                <Column align="center">
+                <Column gap="sm" align="center">
                   <ThemeSwitch worded />
+                  <LanguageSwitch />
                 </Column>
               )}
             </Column>

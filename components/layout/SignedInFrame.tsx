@@ -1,15 +1,21 @@
 import { Redirect, router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
+import { AccountFoot } from '@/components/account/AccountFoot';
+import { mayLeave } from '@/components/form/useUnsavedGuard';
 import { QueueBanner } from '@/components/queue/QueueBanner';
 import { useQueueToasts } from '@/components/queue/useQueueToasts';
 import { can } from '@/domain/permissions';
 import { useAccount } from '@/stores/account';
 import { useReplica } from '@/stores/replica';
 import { Frame } from './Frame';
-import { permissionFor, SECTIONS } from './sections';
+import { permissionFor, sectionsFor } from './sections';
 
 const BANNER = <QueueBanner />;
-const switchStore = (): void => router.push('/pick-store');
+const ACCOUNT = <AccountFoot />;
+
+async function switchStore(): Promise<void> {
+  if (await mayLeave()) router.push('/pick-store');
+}
 
 /** The frame, for someone who has signed in, chosen a store and may open the route. */
 export function SignedInFrame(): ReactElement {
@@ -26,10 +32,11 @@ export function SignedInFrame(): ReactElement {
     <Frame
       // Nothing on a screen outlives its user or its store.
       key={user.id + storeId}
-      sections={SECTIONS.filter((section) => can(user.role, section.permission))}
+      sections={sectionsFor(user.role)}
       storeName={stores?.find((store) => store.id === storeId)?.name}
-      onSwitchStore={stores && stores.length > 1 ? switchStore : undefined}
+      onSwitchStore={stores?.some((store) => store.active && store.id !== storeId) ? switchStore : undefined}
       banner={BANNER}
+      account={ACCOUNT}
     />
   );
 }

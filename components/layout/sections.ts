@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/ui/Icon';
-import type { Permission } from '@/domain/permissions';
+import { can, type Permission, type Role } from '@/domain/permissions';
 import type { Accent } from '@/theme';
 
 /** The names that have both a filled and an outline icon. */
@@ -50,6 +50,16 @@ export const MORE: Section = {
   accent: 'grey',
   permission: 'sell',
 };
+
+export function sectionsFor(role: Role): Section[] {
+  return SECTIONS.filter((section) => can(role, section.permission));
+}
+
+type MoreKey = Exclude<(typeof ROWS)[number], { tab: true }>['key'];
+
+export function isUnderMore(section: Section): section is Section & { key: MoreKey } {
+  return !section.tab && section !== MORE;
+}
 
 /** The section that a path lies in: /products/12 is in Products. */
 export function sectionAt(pathname: string): Section | undefined {

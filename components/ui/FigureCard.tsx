@@ -11,7 +11,8 @@ import { Text, type Tone } from './Text';
 interface Props {
   icon: IconName;
   accent?: Accent;
-  value: string;
+  /** A bar holds its place while it is undefined. */
+  value: string | undefined;
   label: string;
   tone?: Tone;
   /** A badge in the top corner. */

@@ -9,8 +9,8 @@ import { Text } from './Text';
 interface Props {
   /** The small line above. */
   lead?: string;
-  /** The large amount or title. */
-  figure: string;
+  /** The large amount or title. A bar holds its place while it is undefined. */
+  figure: string | undefined;
   caption?: string;
   /** A button with the `inverse` look: below the text on a phone, beside it otherwise. */
   action?: ReactNode;

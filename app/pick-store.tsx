@@ -1,0 +1,1 @@
+export { StorePickerScreen as default } from '@/components/entry/StorePickerScreen';
