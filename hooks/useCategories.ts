@@ -1,0 +1,9 @@
+import type { ShopSettings } from '@/domain/contract/sync';
+import { useReplica } from '@/stores/replica';
+
+const NONE: ShopSettings['categories'] = [];
+
+/** From the till's own copy, in name order. */
+export function useCategories(): ShopSettings['categories'] {
+  return useReplica((state) => state.settings?.categories ?? NONE);
+}
