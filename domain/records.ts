@@ -1,5 +1,8 @@
+import type { HistoryFilter, HistoryItem } from './contract/history';
+import { dayOf } from './day';
 import { SAFE_CATEGORY } from './drawer';
 import type { Minor } from './money';
+import type { MoneyMethod } from './payments';
 
 /** Every kind of transaction that History lists. */
 export const RECORD_KINDS = [
@@ -33,7 +36,12 @@ export const TYPE_OF_KIND: Record<RecordKind, RecordType> = {
 
 export const ENTRY_TYPES = ['income', 'expense'] as const;
 export type EntryType = (typeof ENTRY_TYPES)[number];
-export type EntryKind = EntryType | 'toSafe' | 'fromSafe';
+export const ENTRY_KINDS = [...ENTRY_TYPES, 'toSafe', 'fromSafe'] as const;
+export type EntryKind = (typeof ENTRY_KINDS)[number];
+
+export function isSafeMove(kind: RecordKind): kind is 'toSafe' | 'fromSafe' {
+  return TYPE_OF_KIND[kind] === 'safe';
+}
 
 export function kindOfEntry({ type, category }: { type: EntryType; category: string }): EntryKind {
   if (category !== SAFE_CATEGORY) return type;
@@ -48,7 +56,38 @@ export function kindOfCollection(payment: {
   return payment.amount > 0 === (payment.reversesId === null) ? 'collection' : 'payout';
 }
 
-/** Turns a cash entry's stored amount into money in (positive) or out (negative). */
-export function moneyInOf({ type, amount }: { type: EntryType; amount: Minor }): Minor {
-  return type === 'income' ? amount : -amount;
+/** The fields that only some kinds of record have. */
+export const BLANK_RECORD = {
+  sessionId: null,
+  saleId: null,
+  receiptNo: null,
+  status: null,
+  customerId: null,
+  customerName: null,
+  category: null,
+  note: '',
+  late: false,
+  stalePrice: false,
+  isReversal: false,
+  reversed: false,
+} satisfies Partial<HistoryItem>;
+
+/** History shows money out as negative, where a cash entry stores it as a positive expense. */
+export function entryAsRecord(entry: {
+  type: EntryType;
+  category: string;
+  amount: Minor;
+  method: MoneyMethod;
+}): Pick<HistoryItem, 'kind' | 'category' | 'amount' | 'methods'> {
+  const amount = entry.type === 'income' ? entry.amount : -entry.amount;
+  return { kind: kindOfEntry(entry), category: entry.category, amount, methods: [entry.method] };
+}
+
+/** The server's History filter, for records that have not reached it yet. */
+export function recordMatches(record: HistoryItem, filter: HistoryFilter, timeZone: string): boolean {
+  const day = dayOf(record.at, timeZone);
+  const { from = day, to = day, storeId = record.storeId, cashierId = record.userId } = filter;
+  if (filter.receiptNo && filter.receiptNo.toUpperCase() !== record.receiptNo) return false;
+  if (filter.type && filter.type !== TYPE_OF_KIND[record.kind]) return false;
+  return from <= day && day <= to && storeId === record.storeId && cashierId === record.userId;
 }

@@ -4,7 +4,7 @@ import type { Db, Tables } from '@/api/db/tables';
 import type { Page } from '@/domain/contract/endpoint';
 import type { HistoryFilter, HistoryItem } from '@/domain/contract/history';
 import { SAFE_CATEGORY } from '@/domain/drawer';
-import { kindOfCollection, kindOfEntry, moneyInOf, type RecordType } from '@/domain/records';
+import { BLANK_RECORD, entryAsRecord, kindOfCollection, type RecordType } from '@/domain/records';
 import { lookUp, namesIn, reversedIn } from './lookups';
 import { detailSales, saleRows } from './sales';
 import { mergePages, newestInScope, scopeOf, type Scope } from './scope';
@@ -63,8 +63,7 @@ async function cashEntries(db: Db, scope: Scope, type: RecordType | undefined): 
   return mapPage(await newestInScope(query, scope), ({ late, ...row }) => ({
     ...row,
     ...flagsOf({ ...row, late }),
-    kind: kindOfEntry(row),
-    amount: moneyInOf(row),
+    ...entryAsRecord(row),
   }));
 }
 
@@ -92,11 +91,7 @@ async function complete(db: Db, records: Listed[]): Promise<HistoryItem[]> {
     const [sale] = saleOf(record.saleId ?? null);
     const paid = record.kind === 'sale' ? sale : sale?.refunds.find((refund) => refund.id === record.id);
     return {
-      saleId: null,
-      category: null,
-      late: false,
-      stalePrice: false,
-      isReversal: false,
+      ...BLANK_RECORD,
       methods: [...new Set(paid?.payments.map((payment) => payment.method))],
       customerId: sale?.customerId ?? null,
       ...record,

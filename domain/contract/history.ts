@@ -40,6 +40,7 @@ export const historyItem = z.object({
   customerId: z.string().nullable(),
   customerName: z.string().nullable(),
   category: z.string().nullable(),
+  note: z.string(),
   late: z.boolean(),
   stalePrice: z.boolean(),
   isReversal: z.boolean(),

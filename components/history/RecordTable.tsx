@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { DataTable, type TableColumn } from '@/components/ui/DataTable';
+import { LoadFailure, Loading } from '@/components/ui/Placeholders';
+import { StaleMarker } from '@/components/ui/StaleMarker';
+import type { HistoryItem } from '@/domain/contract/history';
+import { useFormat } from '@/hooks/useFormat';
+import type { ServerData } from '@/hooks/useServerData';
+import { useStrings } from '@/hooks/useStrings';
+import type { ListedRecord } from '@/hooks/useWaitingRecords';
+import { commonStrings } from '@/locales/common';
+import { historyStrings } from '@/locales/history';
+import { useReplica } from '@/stores/replica';
+import { RecordFlags } from './RecordFlags';
+import { RecordSheet } from './RecordSheet';
+import { joinWords, KIND_LOOK, useRecordWords } from './record-words';
+
+interface Props {
+  stored: ServerData<HistoryItem[]> & { hasMore: boolean; loadMore(): void };
+  waiting: ListedRecord[];
+  empty: ReactElement;
+  showStore?: boolean;
+}
+
+/** Transactions of any kind, with this till's waiting ones on top. */
+export function RecordTable({ stored, waiting, empty, showStore }: Props): ReactElement {
+  const t = useStrings(historyStrings);
+  const common = useStrings(commonStrings);
+  const format = useFormat();
+  const words = useRecordWords();
+  const stores = useReplica((replica) => replica.settings?.stores);
+  const [shown, setShown] = useState<HistoryItem>();
+
+  const who = (record: HistoryItem) =>
+    joinWords(record.userName, showStore && stores?.find(({ id }) => id === record.storeId)?.name);
+  const toneOf = (record: HistoryItem) => (record.amount < 0 ? 'red' : undefined);
+  const columns: TableColumn<ListedRecord>[] = [
+    { key: 'at', title: common('date'), width: 140, cell: (record) => format.dateTime(record.at) },
+    { key: 'kind', title: t('type'), flex: 0.9, strong: true, cell: (record) => t(`kind.${record.kind}`) },
+    { key: 'subject', title: t('details'), flex: 1.5, cell: words.subject },
+    { key: 'user', title: t('by'), flex: 1.1, cell: who },
+    { key: 'methods', title: common('paymentMethod'), flex: 0.9, cell: words.methods },
+    { key: 'flags', title: t('status'), flex: 1.2, cell: (record) => <RecordFlags record={record} /> },
+    {
+      key: 'amount',
+      title: common('amount'),
+      width: 140,
+      numeric: true,
+      strong: true,
+      tone: toneOf,
+      cell: (record) => format.money(record.amount),
+    },
+  ];
+  const open = (record: ListedRecord) => {
+    if (record.waiting) router.push('/queue');
+    else if (record.saleId) router.push(`/history/${record.saleId}`);
+    else setShown(record);
+  };
+  const missing = stored.error ? <LoadFailure error={stored.error} onRetry={stored.refresh} /> : <Loading />;
+
+  return (
+    <>
+      {stored.staleSince !== undefined && <StaleMarker since={stored.staleSince} onRetry={stored.refresh} />}
+      <DataTable<ListedRecord>
+        items={[...waiting, ...(stored.data ?? [])]}
+        keyOf={(record) => record.id}
+        columns={columns}
+        phoneRow={(record) => ({
+          ...KIND_LOOK[record.kind],
+          title: joinWords(t(`kind.${record.kind}`), words.subject(record)),
+          subtitle: joinWords(format.dateTime(record.at), words.methods(record), who(record)),
+          value: format.money(record.amount),
+          valueTone: toneOf(record),
+          detail: <RecordFlags stacked record={record} />,
+          testID: 'record',
+        })}
+        onPressRow={open}
+        onLoadMore={stored.hasMore ? stored.loadMore : undefined}
+        empty={stored.data && empty}
+        footer={stored.data ? undefined : missing}
+      />
+      {shown && <RecordSheet record={shown} onClose={() => setShown(undefined)} />}
+    </>
+  );
+}
