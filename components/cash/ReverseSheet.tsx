@@ -16,7 +16,7 @@ import { commonStrings } from '@/locales/common';
 import { historyStrings } from '@/locales/history';
 import { reverseCashEntry } from '@/repositories/cash';
 import { reverseCollection } from '@/repositories/customers';
-import { fetchCurrentRegister } from '@/repositories/registers';
+import { fetchCurrentSession } from '@/repositories/registers';
 
 export type Reversible = Pick<HistoryItem, 'id' | 'kind' | 'storeId' | 'sessionId' | 'amount' | 'methods'>;
 
@@ -34,7 +34,7 @@ export function ReverseSheet({ record, onClose }: { record: Reversible; onClose:
   const format = useFormat();
   const clientRef = useClientRef();
   const { storeId, sessionId } = record;
-  const { data: open, error } = useServerData(['register', storeId], () => fetchCurrentRegister(storeId));
+  const { data: open, error } = useServerData(['register', storeId], () => fetchCurrentSession(storeId));
   const inCountedDrawer = Boolean(
     record.methods.includes('cash') && sessionId && open && open.id !== sessionId,
   );
