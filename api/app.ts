@@ -3,6 +3,7 @@ import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastif
 import type { ZodType } from 'zod';
 import { CLOCK_HEADER } from '@/domain/contract/sync';
 import { notFound } from '@/domain/refusal';
+import { createThrottle } from './auth/throttle';
 import { loadTokens, type Tokens } from './auth/tokens';
 import type { Clock, Database } from './db/database';
 import { sendError } from './http/errors';
@@ -11,6 +12,7 @@ import type { Services } from './http/route';
 import { describeApi } from './openapi';
 import { ROUTES } from './routes';
 import { SECURITY_HEADERS } from './security-headers';
+import type { Delivery } from './staff/delivery';
 import { serveNudges } from './sync/live';
 
 /** Smaller replies cross a shop's network faster than they compress. */
@@ -20,6 +22,7 @@ export interface AppOptions {
   database: Database;
   clock?: Clock;
   tokens?: Tokens;
+  delivery?: Delivery;
   fastify?: FastifyServerOptions;
 }
 
@@ -66,6 +69,7 @@ export async function buildApp({
   database,
   clock = Date.now,
   tokens,
+  delivery = {},
   fastify,
 }: AppOptions): Promise<FastifyInstance> {
   const app = Fastify(fastify);
@@ -73,7 +77,13 @@ export async function buildApp({
     reply.headers(SECURITY_HEADERS);
     done();
   });
-  const services = { database, clock, tokens: tokens ?? (await loadTokens(database, clock)) };
+  const services = {
+    database,
+    clock,
+    tokens: tokens ?? (await loadTokens(database, clock)),
+    throttle: createThrottle(clock),
+    delivery,
+  };
   void app.register((api) => serveApi(api, services), { prefix: '/api' });
   return app;
 }

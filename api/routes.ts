@@ -1,4 +1,6 @@
+import { auditRoutes } from './audit/routes';
 import { authRoutes } from './auth/routes';
+import { businessRoutes } from './business/routes';
 import { cashRoutes } from './cash/routes';
 import { categoryRoutes } from './categories/routes';
 import { customerRoutes } from './customers/routes';
@@ -16,7 +18,9 @@ import { summaryRoutes } from './summary/routes';
 import { syncRoutes } from './sync/routes';
 
 export const ROUTES: Route[] = [
+  ...auditRoutes,
   ...authRoutes,
+  ...businessRoutes,
   ...cashRoutes,
   ...categoryRoutes,
   ...customerRoutes,

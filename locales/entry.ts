@@ -3,8 +3,7 @@ import { strings } from './strings';
 /** The screens before the frame: sign-in, set-up, invitation and store picker. */
 export const entryStrings = strings({
   en: {
-    welcome: 'Welcome back',
-    welcomeHint: 'Sell, count stock and close the day with Barcode Store.',
+    welcome: 'Welcome back to your shop.',
     signIn: 'Sign in',
     haveInvitation: 'I have an invitation',
     forgotten: 'Locked out? Your admin can send you a new invitation.',
@@ -34,8 +33,7 @@ export const entryStrings = strings({
     checkAgain: 'Check again',
   },
   tr: {
-    welcome: 'Tekrar hoş geldiniz',
-    welcomeHint: 'Barcode Store ile satış yapın, stok sayın, günü kapatın.',
+    welcome: 'Mağazanıza hoş geldiniz.',
     signIn: 'Giriş yap',
     haveInvitation: 'Davetim var',
     forgotten: 'Giremiyor musunuz? Yöneticiniz yeni bir davet gönderebilir.',

@@ -17,3 +17,7 @@ export async function setUpBusiness(body: BodyOf<typeof authApi.setup>): Promise
 export async function acceptInvite(body: BodyOf<typeof authApi.acceptInvite>): Promise<void> {
   await till.signIn(await till.client.call(authApi.acceptInvite, { body }));
 }
+
+export async function changePassword(body: BodyOf<typeof authApi.changePassword>): Promise<void> {
+  await till.replaceTokens(await till.client.call(authApi.changePassword, { body }));
+}

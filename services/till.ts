@@ -44,6 +44,8 @@ export interface Till {
   listen(listener: (event: TillEvent) => void): () => void;
   start(): Promise<void>;
   signIn(credentials: Credentials): Promise<void>;
+  /** Takes new tokens for a user who stays signed in. */
+  replaceTokens(credentials: Credentials): Promise<void>;
   signOut(): Promise<void>;
   chooseStore(storeId: string | undefined): Promise<void>;
   /** The network may have come or gone: finds out without waiting for a timer. */
@@ -174,6 +176,8 @@ export function createTill(platform: Platform): Till {
       await account.set(credentials.user, undefined);
       void queue.drain();
     },
+
+    replaceTokens: (credentials) => keyring.put(credentials.user.id, credentials),
 
     async signOut() {
       const id = userId();

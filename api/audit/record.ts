@@ -2,13 +2,14 @@ import type { Tx } from '@/api/db/database';
 import { newId } from '@/api/db/ids';
 import { insertRows } from '@/api/db/statement';
 import type { Tables } from '@/api/db/tables';
+import type { AuditAction, AuditedEntity } from '@/domain/contract/audit';
 
 export interface AuditEvent {
-  entity: 'product' | 'category' | 'customer' | 'staff' | 'store' | 'settings' | 'refusedItem';
+  entity: AuditedEntity;
   entityId: string;
   /** The record's name at the time. */
   label: string;
-  action: 'create' | 'update' | 'archive' | 'restore' | 'delete';
+  action: AuditAction;
   /** Only the fields worth auditing, with money and quantities as integers. */
   before?: object;
   after?: object;

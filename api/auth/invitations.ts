@@ -6,10 +6,14 @@ import { digest, newSecret } from './secrets';
 
 export const INVITATION_LIFE = 7 * DAY;
 
+export async function withdrawInvitation(tx: Tx, userId: string): Promise<void> {
+  await tx.db.deleteFrom('invitations').where('userId', '=', userId).execute();
+}
+
 /** Makes the user's one valid invitation, which sets or resets their password. */
 export async function createInvitation(tx: Tx, userId: string): Promise<string> {
   const code = newSecret();
-  await tx.db.deleteFrom('invitations').where('userId', '=', userId).execute();
+  await withdrawInvitation(tx, userId);
   await tx.db
     .insertInto('invitations')
     .values({ codeHash: digest(code), userId, expiresAt: tx.now + INVITATION_LIFE })
@@ -19,7 +23,7 @@ export async function createInvitation(tx: Tx, userId: string): Promise<string> 
 
 export async function setPassword(tx: Tx, userId: string, passwordHash: string): Promise<void> {
   await tx.db.updateTable('staff').set({ passwordHash }).where('id', '=', userId).execute();
-  await tx.db.deleteFrom('invitations').where('userId', '=', userId).execute();
+  await withdrawInvitation(tx, userId);
   await revokeEverySignIn(tx, userId);
 }
 

@@ -1,9 +1,11 @@
-import { hash, verify } from '@node-rs/argon2';
+import { hash } from '@node-rs/argon2';
+import { audit } from '@/api/audit/record';
 import { route, type Services } from '@/api/http/route';
 import { authApi, type Credentials } from '@/domain/contract/auth';
 import { Refusal } from '@/domain/refusal';
 import { actorFor } from './actor';
-import { acceptInvitation } from './invitations';
+import { acceptInvitation, setPassword } from './invitations';
+import { findByPassword } from './passwords';
 import { grantRefreshToken, revokeSignIn, rotateRefreshToken, type Grant } from './refresh-tokens';
 import { createBusiness, isFromThisMachine, pendingSetupCode, requireMaySetUp } from './setup';
 
@@ -15,20 +17,8 @@ export async function credentialsFor({ database, tokens }: Services, grant: Gran
   };
 }
 
-async function checkPassword({ database }: Services, email: string, password: string): Promise<string> {
-  const user = await database.read((db) =>
-    db
-      .selectFrom('staff')
-      .select(['id', 'passwordHash', 'active'])
-      .where('email', '=', email)
-      .executeTakeFirst(),
-  );
-  // An unknown address costs a hash too, so that timing does not tell who works here.
-  const matches = user?.passwordHash ? await verify(user.passwordHash, password) : !(await hash(password));
-  if (!user || !matches) throw new Refusal('wrong_credentials', {}, { status: 401 });
-  if (!user.active) throw new Refusal('account_deactivated', {}, { status: 401 });
-  return user.id;
-}
+/** A code names no account, so one address's wrong codes hold up nobody else's right one. */
+const codeGuesser = ({ ip }: { ip: string }) => ({ address: ip, account: `codes from ${ip}` });
 
 export const authRoutes = [
   route(authApi.status, async ({ database, request }) => {
@@ -37,7 +27,9 @@ export const authRoutes = [
   }),
 
   route(authApi.setup, async (call) => {
-    await call.database.read((db) => requireMaySetUp(db, call.request, call.body.setupCode));
+    await call.throttle(codeGuesser(call.request), () =>
+      call.database.read((db) => requireMaySetUp(db, call.request, call.body.setupCode)),
+    );
     const passwordHash = await hash(call.body.password);
     const grant = await call.database.write(async (tx) =>
       grantRefreshToken(tx, await createBusiness(tx, call.body, passwordHash)),
@@ -46,8 +38,14 @@ export const authRoutes = [
   }),
 
   route(authApi.login, async (call) => {
-    const userId = await checkPassword(call, call.body.email, call.body.password);
-    return credentialsFor(call, await call.database.write((tx) => grantRefreshToken(tx, userId)));
+    const { email, password } = call.body;
+    const user = await call.throttle({ address: call.request.ip, account: email }, async () => {
+      const found = await findByPassword(call.database, email, password);
+      if (!found) throw new Refusal('wrong_credentials', {}, { status: 401 });
+      return found;
+    });
+    if (!user.active) throw new Refusal('account_deactivated', {}, { status: 401 });
+    return credentialsFor(call, await call.database.write((tx) => grantRefreshToken(tx, user.id)));
   }),
 
   route(authApi.refresh, async (call) =>
@@ -60,10 +58,27 @@ export const authRoutes = [
   }),
 
   route(authApi.acceptInvite, async (call) => {
-    const passwordHash = await hash(call.body.password);
-    const grant = await call.database.write(async (tx) =>
-      grantRefreshToken(tx, await acceptInvitation(tx, call.body.inviteCode, passwordHash)),
-    );
+    const grant = await call.throttle(codeGuesser(call.request), async () => {
+      const passwordHash = await hash(call.body.password);
+      return call.database.write(async (tx) =>
+        grantRefreshToken(tx, await acceptInvitation(tx, call.body.inviteCode, passwordHash)),
+      );
+    });
+    return credentialsFor(call, grant);
+  }),
+
+  route(authApi.changePassword, async (call) => {
+    const { id, email, displayName } = call.actor;
+    await call.throttle({ address: call.request.ip, account: email }, async () => {
+      if (await findByPassword(call.database, email, call.body.currentPassword)) return;
+      throw new Refusal('wrong_password', {}, { field: 'currentPassword' });
+    });
+    const passwordHash = await hash(call.body.newPassword);
+    const grant = await call.database.write(async (tx) => {
+      await setPassword(tx, id, passwordHash);
+      await audit(tx, id, { entity: 'staff', entityId: id, label: displayName, action: 'password' });
+      return grantRefreshToken(tx, id);
+    });
     return credentialsFor(call, grant);
   }),
 ];

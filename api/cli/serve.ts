@@ -58,6 +58,7 @@ export async function serveCommand(settings: Settings): Promise<void> {
     const trustProxy = trustedProxies.length > 0 && trustedProxies;
     const app = await buildApp({
       database,
+      delivery: settings.delivery,
       fastify: { logger: LOGGER, trustProxy, ...(https && { https }) },
     });
     await serveWebApp(app, WEB_ROOT);

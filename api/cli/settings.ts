@@ -3,6 +3,8 @@ import { parseArgs } from 'node:util';
 import envPaths from 'env-paths';
 import * as z from 'zod';
 import type { DatabaseLocation } from '@/api/db/open';
+import type { Delivery } from '@/api/staff/delivery';
+import { deliveryIn } from './delivery';
 
 export interface Settings {
   port: number;
@@ -12,6 +14,7 @@ export interface Settings {
   tls: { certFile: string; keyFile: string } | undefined;
   trustedProxies: string[];
   lan: boolean;
+  delivery: Delivery;
 }
 
 export interface Invocation {
@@ -98,6 +101,7 @@ export function readInvocation(args: string[], env: Environment): Invocation {
         tls: tlsIn(setting('tls-cert'), setting('tls-key')),
         trustedProxies: proxiesIn(setting('trust-proxy')),
         lan: values.lan ?? false,
+        delivery: deliveryIn(env),
       };
     },
   };

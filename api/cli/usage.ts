@@ -19,5 +19,8 @@ Options, and the environment variables that set the same:
   --tls-key <file>      TLS_KEY      Its private key, as PEM
   --trust-proxy <list>  TRUST_PROXY  Addresses or ranges of your reverse proxies, with commas between
                         DATABASE_URL Use PostgreSQL instead of the embedded database
+                        PUBLIC_URL   The address that invitation links lead to
+                        SMTP_URL     Mail invitations through smtp://user:password@host:587, or smtps://
+                        MAIL_FROM    The sender of those mails
   -h, --help                         Show this text
   -v, --version                      Show the version`;

@@ -1,7 +1,9 @@
 import type { FastifyRequest } from 'fastify';
 import type { Actor } from '@/api/auth/actor';
+import type { Throttle } from '@/api/auth/throttle';
 import type { Tokens } from '@/api/auth/tokens';
 import type { Clock, Database } from '@/api/db/database';
+import type { Delivery } from '@/api/staff/delivery';
 import type { BodyOf, Endpoint, ParamsOf, QueryOf, ReplyOf } from '@/domain/contract/endpoint';
 
 /** What the server hands to every route. */
@@ -9,6 +11,8 @@ export interface Services {
   database: Database;
   clock: Clock;
   tokens: Tokens;
+  throttle: Throttle;
+  delivery: Delivery;
 }
 
 export interface Call<E extends Endpoint> extends Services {

@@ -7,6 +7,7 @@ import { listStores } from '@/api/stores/list';
 import type { Page } from '@/domain/contract/endpoint';
 import type { Changes, ProductRow, ShopSettings } from '@/domain/contract/sync';
 import { LIMITS } from '@/domain/limits';
+import { conflict } from '@/domain/refusal';
 
 /** Past this many changed rows, paging through the catalogue holds up sales less than one reply would. */
 const PAGE_SIZE = 5000;
@@ -104,13 +105,16 @@ export async function changesAfter(db: Db, actor: Actor, storeId: string, cursor
   const reset = !known || products.length > PAGE_SIZE || levels.length > PAGE_SIZE;
   if (reset) [products, levels] = [[], []];
   const after = reset ? -1 : version;
+  const settings = state.settingsVersion > after ? await shopSettings(db, actor) : null;
+  if (settings && !settings.stores.some(({ id, active }) => active && id === storeId))
+    throw conflict('store_inactive');
 
   return {
     cursor: `${state.epoch}:${state.version}`,
     reset,
     user: actor,
     register: (await findOpenSession(db, storeId)) ?? null,
-    settings: state.settingsVersion > after ? await shopSettings(db, actor) : null,
+    settings,
     products: products.filter((product) => product.state === 'active').map(productRow),
     removedProductIds: products.filter((product) => product.state !== 'active').map((product) => product.id),
     levels: levels.map((level) => [level.productId, level.quantity]),

@@ -31,7 +31,7 @@ export function SignInScreen(): ReactElement {
 
   if (status?.needsSetup) return <Redirect href="/setup" />;
   return (
-    <EntryScreen title={t('welcome')} subtitle={t('welcomeHint')}>
+    <EntryScreen title={common('appName')} subtitle={t('welcome')}>
       <ServerAddress />
       <EntryCard>
         <FormEmail

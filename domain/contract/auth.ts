@@ -22,6 +22,8 @@ export const loginInput = z.object({ email: field.email, password: z.string().mi
 const secret = z.string().min(1).max(200);
 export const acceptInviteInput = z.object({ inviteCode: secret, password: field.password });
 
+export const changePasswordInput = z.object({ currentPassword: secret, newPassword: field.password });
+
 export const authApi = {
   status: endpoint({
     method: 'GET',
@@ -68,6 +70,14 @@ export const authApi = {
     summary: 'Choose a password with an invitation, and sign in',
     access: 'public',
     body: acceptInviteInput,
+    reply: credentials,
+  }),
+  changePassword: endpoint({
+    method: 'PUT',
+    path: '/auth/password',
+    summary: "Change the caller's password. Every earlier refresh token ends, and the reply holds a new one",
+    access: 'signedIn',
+    body: changePasswordInput,
     reply: credentials,
   }),
 };

@@ -29,4 +29,12 @@ export const storesApi = {
     body: storeInput,
     reply: store,
   }),
+  update: endpoint({
+    method: 'PUT',
+    path: '/stores/:id',
+    summary: 'Rename, deactivate or reactivate a store',
+    access: 'manageStores',
+    body: storeInput.extend({ active: z.boolean() }).partial(),
+    reply: store,
+  }),
 };
