@@ -46,7 +46,8 @@ async function installAndUpdate(activity: Activity): Promise<void> {
     controlled = true;
   });
 
-  const registration = await workers.register('/sw.js');
+  await workers.register('/sw.js');
+  const registration = await workers.ready;
   setInterval(() => registration.update().catch(() => undefined), LOOK_FOR_UPDATE_EVERY_MS);
   setInterval(() => {
     checkUse();
