@@ -1,26 +1,19 @@
 import * as z from 'zod';
 import { cashEntryInput, type CashEntryInput } from './contract/cash';
 import { SAFE_CATEGORY } from './drawer';
-import { ENTRY_KINDS, isSafeMove } from './records';
+import { ENTRY_TYPES, isSafeMove, SAFE_MOVES } from './records';
 
 const { amount, method, note, category } = cashEntryInput.shape;
-const typedCategory = category.refine((text) => text !== SAFE_CATEGORY, 'category_reserved');
+const shared = z.object({ amount: amount.out, method, note, inDrawer: z.boolean() });
 
 /** A safe move is always cash from the drawer, and has no category to type. */
-export const cashEntryForm = z
-  .object({
-    kind: z.enum(ENTRY_KINDS),
-    category: z.string(),
-    amount: amount.out,
-    method,
-    note,
-    inDrawer: z.boolean(),
-  })
-  .superRefine((values, context) => {
-    const [issue] =
-      (!isSafeMove(values.kind) && typedCategory.safeParse(values.category).error?.issues) || [];
-    if (issue) context.addIssue({ code: 'custom', message: issue.message, path: ['category'] });
-  });
+export const cashEntryForm = z.discriminatedUnion('kind', [
+  shared.extend({
+    kind: z.enum(ENTRY_TYPES),
+    category: category.refine((text) => text !== SAFE_CATEGORY, 'category_reserved'),
+  }),
+  shared.extend({ kind: z.enum(SAFE_MOVES), category: z.string() }),
+]);
 
 type Entry = Omit<CashEntryInput, 'clientRef' | 'storeId'>;
 

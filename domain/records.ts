@@ -36,10 +36,11 @@ export const TYPE_OF_KIND: Record<RecordKind, RecordType> = {
 
 export const ENTRY_TYPES = ['income', 'expense'] as const;
 export type EntryType = (typeof ENTRY_TYPES)[number];
-export const ENTRY_KINDS = [...ENTRY_TYPES, 'toSafe', 'fromSafe'] as const;
-export type EntryKind = (typeof ENTRY_KINDS)[number];
+export const SAFE_MOVES = ['toSafe', 'fromSafe'] as const;
+type SafeMove = (typeof SAFE_MOVES)[number];
+export type EntryKind = EntryType | SafeMove;
 
-export function isSafeMove(kind: RecordKind): kind is 'toSafe' | 'fromSafe' {
+export function isSafeMove(kind: RecordKind): kind is SafeMove {
   return TYPE_OF_KIND[kind] === 'safe';
 }
 

@@ -39,7 +39,7 @@ export const refundStrings = strings({
     allOf: '{{name}}, tümü',
     creditShare: 'Müşterinin bakiyesinden düşülür',
     needsRegister: 'İade için kasa açık olmalı.',
-    'action.void': 'İptal et',
+    'action.void': 'Satışı iptal et',
     'action.return': 'İade al',
     'title.void': '{{receiptNo}} iptal edilsin mi?',
     'title.return': '{{receiptNo}} için iade',

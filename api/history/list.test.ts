@@ -49,6 +49,15 @@ describe('GET /history', () => {
     ]);
   });
 
+  it("refuses another list's cursor", async () => {
+    const shop = await openShop();
+    const [customer] = [await shop.addCustomer(), await shop.addCustomer()];
+    const { nextCursor } = await shop.admin.send('GET', '/customers?limit=1');
+    for (const path of ['/history', `/customers/${customer.id}/ledger`]) {
+      expect((await shop.admin.send('GET', `${path}?cursor=${nextCursor}`)).status).toBe(422);
+    }
+  });
+
   it('filters by type, store and cashier, and finds a receipt', async () => {
     const { cashier, storeB, kinds } = await busyShop();
     expect(await kinds('type=expense')).toEqual(['expense']);

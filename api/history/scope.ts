@@ -1,13 +1,13 @@
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { storesInScope, type Actor } from '@/api/auth/actor';
 import { loadBusiness } from '@/api/business/business';
-import { fetchPage, writeCursor, DEFAULT_PAGE_SIZE, type PageRequest } from '@/api/db/paging';
+import { fetchPage, readCursor, writeCursor, DEFAULT_PAGE_SIZE, type PageRequest } from '@/api/db/paging';
 import type { Db } from '@/api/db/tables';
 import type { Page } from '@/domain/contract/endpoint';
 import type { RecordFilter } from '@/domain/contract/history';
 import { spanOfDays, type Instant, type Span } from '@/domain/day';
 import { can } from '@/domain/permissions';
-import { forbidden } from '@/domain/refusal';
+import { forbidden, Refusal } from '@/domain/refusal';
 
 /** Which records a request may have. */
 export interface Scope extends Partial<Span> {
@@ -26,16 +26,27 @@ export function maySeeRecord(actor: Actor, record: { storeId: string; userId: st
   return theirs && actor.allowedStoreIds.includes(record.storeId);
 }
 
+/** Another list's cursor may start with text, which PostgreSQL cannot compare with a time. */
+export function requireTimeCursor({ cursor }: PageRequest): Instant | undefined {
+  if (!cursor) return undefined;
+  const [at] = readCursor(cursor, 2);
+  if (typeof at !== 'number') throw new Refusal('cursor_invalid', {}, { field: 'cursor' });
+  return at;
+}
+
 export async function scopeOf(db: Db, actor: Actor, filter: RecordFilter): Promise<Scope> {
   const { from, to, cashierId } = filter;
   const ownOnly = !can(actor.role, 'viewOthersRecords');
   if (ownOnly && cashierId && cashierId !== actor.id) throw forbidden();
   const { timeZone } = await loadBusiness(db);
+  const reached = requireTimeCursor(filter) ?? Infinity;
+  const end = to ? spanOfDays(to, to, timeZone).end : Infinity;
   return {
     storeIds: storesInScope(actor, filter.storeId),
     userId: ownOnly ? actor.id : cashierId,
     start: from ? spanOfDays(from, from, timeZone).start : undefined,
-    end: to ? spanOfDays(to, to, timeZone).end : undefined,
+    // An index takes one upper bound, so the period's gives way once the cursor is inside it.
+    end: to && end <= reached ? end : undefined,
     page: filter,
   };
 }

@@ -27,14 +27,16 @@ const customerForm = customerInput.extend({ creditLimit: moneyFromZero.out.nulli
 export function CustomerForm({ title, back, details, save, onSaved }: Props): ReactElement {
   const t = useStrings(customerStrings);
   const common = useStrings(commonStrings);
-  const { form, submit, saving, dirty } = useSchemaForm(customerForm, details, async (values) => {
+  const { form, submit, saving, dirty } = useSchemaForm(customerForm, details, saveAndLeave);
+  const release = useUnsavedGuard(dirty);
+  const field = { form, onSubmitEditing: submit };
+
+  async function saveAndLeave(values: CustomerInput): Promise<void> {
     const customer = await save(values);
     toast.success(common('saved'));
     release();
     onSaved(customer);
-  });
-  const release = useUnsavedGuard(dirty);
-  const field = { form, onSubmitEditing: submit };
+  }
 
   const footer = (
     <>

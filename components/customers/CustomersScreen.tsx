@@ -6,9 +6,11 @@ import { Button } from '@/components/ui/Button';
 import { ChipRow } from '@/components/ui/Chip';
 import { DataTable, type TableColumn } from '@/components/ui/DataTable';
 import { FactRow } from '@/components/ui/FactRow';
+import { Column } from '@/components/ui/Flex';
 import { Empty, LoadFailure, Loading } from '@/components/ui/Placeholders';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { StaleMarker } from '@/components/ui/StaleMarker';
+import { Text } from '@/components/ui/Text';
 import { customerSearchText } from '@/domain/customers';
 import { sumOf } from '@/domain/fixed-point';
 import { matchesWords, searchWords } from '@/domain/search';
@@ -65,17 +67,33 @@ export function CustomersScreen(): ReactElement {
     <Badge label={t(standingOf(balance))} accent={STANDING_ACCENT[standingOf(balance)]} />
   );
   const columns: TableColumn<Listed>[] = [
-    { key: 'name', title: common('name'), flex: 2, strong: true, cell: (customer) => customer.name },
-    { key: 'phone', title: t('phone'), cell: (customer) => customer.phone },
-    { key: 'standing', title: t('account'), cell: badge },
+    {
+      key: 'name',
+      title: common('name'),
+      cell: ({ name, phone }) => (
+        <Column grow gap="none">
+          <Text variant="strong" numberOfLines={2}>
+            {name}
+          </Text>
+          {phone ? (
+            <Text variant="caption" tone="muted">
+              {phone}
+            </Text>
+          ) : null}
+        </Column>
+      ),
+    },
+    { key: 'standing', title: t('account'), width: 145, cell: badge },
     {
       key: 'limit',
+      width: 130,
       title: t('creditLimit'),
       numeric: true,
       cell: ({ creditLimit }) => (creditLimit === null ? t('noLimit') : format.money(creditLimit)),
     },
     {
       key: 'balance',
+      width: 145,
       title: t('balance'),
       numeric: true,
       strong: true,

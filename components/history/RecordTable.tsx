@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { DataTable, type TableColumn } from '@/components/ui/DataTable';
+import { Column, Row } from '@/components/ui/Flex';
 import { LoadFailure, Loading } from '@/components/ui/Placeholders';
 import { StaleMarker } from '@/components/ui/StaleMarker';
+import { Text } from '@/components/ui/Text';
 import type { HistoryItem } from '@/domain/contract/history';
 import { useFormat } from '@/hooks/useFormat';
 import type { ServerData } from '@/hooks/useServerData';
@@ -33,14 +35,29 @@ export function RecordTable({ stored, waiting, empty, showStore }: Props): React
 
   const who = (record: HistoryItem) =>
     joinWords(record.userName, showStore && stores?.find(({ id }) => id === record.storeId)?.name);
+  const titleOf = (record: HistoryItem) => joinWords(t(`kind.${record.kind}`), words.subject(record));
   const toneOf = (record: HistoryItem) => (record.amount < 0 ? 'red' : undefined);
   const columns: TableColumn<ListedRecord>[] = [
     { key: 'at', title: common('date'), width: 140, cell: (record) => format.dateTime(record.at) },
-    { key: 'kind', title: t('type'), flex: 0.9, strong: true, cell: (record) => t(`kind.${record.kind}`) },
-    { key: 'subject', title: t('details'), flex: 1.5, cell: words.subject },
-    { key: 'user', title: t('by'), flex: 1.1, cell: who },
-    { key: 'methods', title: common('paymentMethod'), flex: 0.9, cell: words.methods },
-    { key: 'flags', title: t('status'), flex: 1.2, cell: (record) => <RecordFlags record={record} /> },
+    {
+      key: 'details',
+      title: t('details'),
+      flex: 3,
+      cell: (record) => (
+        <Row grow wrap gap="xs" justify="space-between">
+          <Column gap="none" style={{ flexShrink: 1 }}>
+            <Text variant="strong" numberOfLines={2}>
+              {titleOf(record)}
+            </Text>
+            <Text variant="caption" tone="muted">
+              {who(record)}
+            </Text>
+          </Column>
+          <RecordFlags record={record} />
+        </Row>
+      ),
+    },
+    { key: 'methods', title: common('paymentMethod'), cell: words.methods },
     {
       key: 'amount',
       title: common('amount'),
@@ -67,7 +84,7 @@ export function RecordTable({ stored, waiting, empty, showStore }: Props): React
         columns={columns}
         phoneRow={(record) => ({
           ...KIND_LOOK[record.kind],
-          title: joinWords(t(`kind.${record.kind}`), words.subject(record)),
+          title: titleOf(record),
           subtitle: joinWords(format.dateTime(record.at), words.methods(record), who(record)),
           value: format.money(record.amount),
           valueTone: toneOf(record),
