@@ -7,6 +7,7 @@ import { customerRoutes } from './customers/routes';
 import { historyRoutes } from './history/routes';
 import { homeRoutes } from './home/routes';
 import type { Route } from './http/route';
+import { productImportRoutes } from './product-import/routes';
 import { productRoutes } from './products/routes';
 import { registerRoutes } from './registers/routes';
 import { saleRoutes } from './sales/routes';
@@ -26,6 +27,7 @@ export const ROUTES: Route[] = [
   ...customerRoutes,
   ...historyRoutes,
   ...homeRoutes,
+  ...productImportRoutes,
   ...productRoutes,
   ...registerRoutes,
   ...saleRoutes,

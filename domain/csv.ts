@@ -9,9 +9,16 @@ export type CsvCell =
 export type CsvRows = readonly (readonly CsvCell[])[];
 
 const BYTE_ORDER_MARK = '\ufeff';
-const FORMULA_START = /^\s*[=+\-@]|^[\t\r]/;
+// Text that only looks escaped is escaped again, so that `fromCsvText` gives back exactly what was written.
+const FORMULA_START = /^'*(\s*[=+\-@]|[\t\r])/;
 
 const asText = (text: string): string => (FORMULA_START.test(text) ? `'${text}` : text);
+
+/** Undoes what `toCsv` adds to keep a spreadsheet from changing text or a code. */
+export function fromCsvText(cell: string): string {
+  if (cell.startsWith("'") && FORMULA_START.test(cell)) return cell.slice(1);
+  return /^="([^"]*)"$/.exec(cell)?.[1] ?? cell;
+}
 
 function cellText(cell: CsvCell, language: Language): string {
   if (cell === null || cell === undefined) return '';

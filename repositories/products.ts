@@ -1,8 +1,11 @@
 import type { BodyOf, Page, QueryOf, ReplyOf } from '@/domain/contract/endpoint';
+import { productImportApi, type ImportProgress, type ImportReport } from '@/domain/contract/product-import';
 import { productsApi, type Product } from '@/domain/contract/products';
+import { LIMITS } from '@/domain/limits';
 import { till } from '@/services/device';
 
 const { client } = till;
+const IMPORT_TIMEOUT_MS = 10 * 60_000;
 
 export function fetchProducts(query: QueryOf<typeof productsApi.list>): Promise<Page<Product>> {
   return client.call(productsApi.list, { query });
@@ -30,4 +33,26 @@ export function restoreProduct(id: string): Promise<Product> {
 
 export async function takeInternalCode(): Promise<string> {
   return (await client.call(productsApi.internalCode, {})).barcode;
+}
+
+export async function fetchEveryProduct(): Promise<Product[]> {
+  const products: Product[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await fetchProducts({ limit: LIMITS.pageSize, cursor });
+    products.push(...page.data);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return products;
+}
+
+export function importProducts(
+  body: Uint8Array,
+  query: QueryOf<typeof productImportApi.run>,
+): Promise<ImportReport> {
+  return client.call(productImportApi.run, { body, query, timeoutMs: IMPORT_TIMEOUT_MS });
+}
+
+export function fetchImportProgress(id: string): Promise<ImportProgress | null> {
+  return client.call(productImportApi.progress, { params: { id } });
 }

@@ -17,8 +17,6 @@ import {
 } from './record';
 import { writeProducts, type ProductChange } from './write';
 
-export { presentProduct, requireProduct } from './record';
-
 /** Refuses a code that another product holds, unless that one is archived and named in `takeOverFrom`. */
 async function releaseCodes(
   tx: Tx,

@@ -1,6 +1,6 @@
 import type { Actor } from '@/api/auth/actor';
 import type { Tx } from '@/api/db/database';
-import { requireProduct } from '@/api/products/save';
+import { requireProduct } from '@/api/products/record';
 import { once } from '@/api/sync/once';
 import type { Adjustment, CountLine } from '@/domain/contract/stock';
 import { requireFitsUnit } from '@/domain/quantity';

@@ -2,7 +2,7 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Actor } from '@/api/auth/actor';
 import { fetchPage, mapPage, type PageRequest } from '@/api/db/paging';
 import type { Db } from '@/api/db/tables';
-import { requireProduct } from '@/api/products/save';
+import { requireProduct } from '@/api/products/record';
 import type { Page } from '@/domain/contract/endpoint';
 import type { OrderLine, StockLevel, StoreLevel } from '@/domain/contract/stock';
 import type { Instant } from '@/domain/day';

@@ -1,7 +1,7 @@
 import { sql, type SqlBool } from 'kysely';
 import { fetchPage, mapPage, type PageRequest } from '@/api/db/paging';
 import type { Db } from '@/api/db/tables';
-import { requireProduct } from '@/api/products/save';
+import { requireProduct } from '@/api/products/record';
 import type { Page } from '@/domain/contract/endpoint';
 import type { ListedMovement } from '@/domain/contract/stock';
 import type { Milli } from '@/domain/quantity';

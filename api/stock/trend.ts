@@ -1,7 +1,7 @@
 import { expressionBuilder, sql, type AliasableExpression, type Expression } from 'kysely';
 import { loadBusiness } from '@/api/business/business';
 import type { Db, Tables } from '@/api/db/tables';
-import { requireProduct } from '@/api/products/save';
+import { requireProduct } from '@/api/products/record';
 import type { StockTrend } from '@/domain/contract/stock';
 import { DAY, dayOf, shiftDay, spanOfDays, type Instant } from '@/domain/day';
 import type { Milli } from '@/domain/quantity';

@@ -28,14 +28,19 @@ const setFilters = useProductFilters.setState;
 
 function Actions(): ReactElement {
   const t = useStrings(productStrings);
-  const { wide } = useLayout();
-  const add = {
-    label: t('add'),
-    icon: 'add',
-    look: 'solid',
-    onPress: () => router.push('/products/new'),
-  } as const;
-  return wide ? <Button size="small" {...add} /> : <IconButton {...add} />;
+  const { phone } = useLayout();
+  const actions = [
+    { label: t('importExport'), icon: 'document-text-outline', look: 'pale', route: '/products/import' },
+    { label: t('add'), icon: 'add', look: 'solid', route: '/products/new' },
+  ] as const;
+  return (
+    <Row>
+      {actions.map(({ route, ...action }) => {
+        const props = { ...action, onPress: () => router.push(route) };
+        return phone ? <IconButton key={route} {...props} /> : <Button key={route} size="small" {...props} />;
+      })}
+    </Row>
+  );
 }
 
 export function ProductsScreen(): ReactElement {

@@ -1,5 +1,6 @@
 import type { Strings } from '@/locales/strings';
 import { accountRefusals } from './accounts';
+import { importRefusals } from './import';
 import { inputRefusals } from './input';
 import { moneyRefusals } from './money';
 import { productRefusals } from './products';
@@ -10,6 +11,7 @@ import { stockRefusals } from './stock';
 
 const tables = [
   accountRefusals,
+  importRefusals,
   inputRefusals,
   moneyRefusals,
   productRefusals,

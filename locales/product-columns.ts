@@ -1,0 +1,43 @@
+import { strings } from './strings';
+
+/** The titles of an exported product file, which an import recognises in either language. */
+export const productColumnStrings = strings({
+  en: {
+    name: 'Name',
+    barcode: 'Barcode',
+    category: 'Category',
+    unit: 'Unit',
+    salePrice: 'Sale price',
+    costPrice: 'Cost price',
+    vatRate: 'VAT rate',
+    stock: 'Stock',
+    criticalLevel: 'Critical level',
+    askPrice: 'Ask price',
+    byWeight: 'Sold by weight',
+    id: 'Export ID',
+    yes: 'yes',
+    no: 'no',
+    piece: 'piece',
+    kg: 'kg',
+    litre: 'litre',
+  },
+  tr: {
+    name: 'Ürün adı',
+    barcode: 'Barkod',
+    category: 'Kategori',
+    unit: 'Birim',
+    salePrice: 'Satış fiyatı',
+    costPrice: 'Alış fiyatı',
+    vatRate: 'KDV oranı',
+    stock: 'Stok',
+    criticalLevel: 'Kritik seviye',
+    askPrice: 'Fiyatı sor',
+    byWeight: 'Tartılı',
+    id: 'Aktarım kimliği',
+    yes: 'evet',
+    no: 'hayır',
+    piece: 'adet',
+    kg: 'kg',
+    litre: 'litre',
+  },
+});
