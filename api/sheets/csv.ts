@@ -1,7 +1,6 @@
 import { Readable } from 'node:stream';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { chardet } from 'jschardet';
-import papa from 'papaparse';
+import type Papa from 'papaparse';
 import { Refusal } from '@/domain/refusal';
 import { HEADER_ROWS, RowCollector, type IsWanted, type SheetRow } from './rows';
 
@@ -13,7 +12,8 @@ const SEPARATOR_LINE = /^"?sep=."?\n/i;
 const CHUNK = 64 * 1024;
 const LONGEST_ROW = 4 * CHUNK;
 
-function textOf(file: Buffer): string {
+async function textOf(file: Buffer): Promise<string> {
+  const { chardet } = await import('jschardet');
   const options = {
     includeEncodings: ENCODINGS,
     noMatchEncoding: 'utf-8',
@@ -29,8 +29,8 @@ function textOf(file: Buffer): string {
 }
 
 /** A title above the header, or decimal commas, mislead a guess that only counts separators. */
-function separatorOf(text: string, isWanted: IsWanted): string {
-  const parseStart = (delimiter?: string): papa.ParseResult<string[]> =>
+function separatorOf(papa: typeof Papa, text: string, isWanted: IsWanted): string {
+  const parseStart = (delimiter?: string): Papa.ParseResult<string[]> =>
     papa.parse(text.slice(0, CHUNK), {
       delimiter,
       delimitersToGuess: SEPARATORS,
@@ -43,7 +43,8 @@ function separatorOf(text: string, isWanted: IsWanted): string {
 }
 
 export async function readCsv(file: Buffer, isWanted: IsWanted): Promise<SheetRow[]> {
-  const text = textOf(file).replace(/\r\n?/g, '\n').replace(SEPARATOR_LINE, '');
+  const { default: papa } = await import('papaparse');
+  const text = (await textOf(file)).replace(/\r\n?/g, '\n').replace(SEPARATOR_LINE, '');
   const collector = new RowCollector();
   let [rowNumber, parsedUpTo] = [0, 0];
   const brokenRow = (): Refusal => new Refusal('file_row_broken', { row: rowNumber + 1 });
@@ -59,7 +60,7 @@ export async function readCsv(file: Buffer, isWanted: IsWanted): Promise<SheetRo
   const stream = Readable.from(chunks());
   await new Promise((complete, error) =>
     papa.parse<string[]>(stream, {
-      delimiter: separatorOf(text, isWanted),
+      delimiter: separatorOf(papa, text, isWanted),
       newline: '\n',
       step({ data, errors, meta }) {
         // A stray quotation mark swallows the rows after it, so nothing past it can be trusted.

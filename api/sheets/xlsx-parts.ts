@@ -1,5 +1,4 @@
-import { SaxesParser } from 'saxes';
-import { fromBufferPromise, type Entry } from 'yauzl';
+import type { Entry } from 'yauzl';
 import { Refusal } from '@/domain/refusal';
 import { unpacksTooLarge } from './rows';
 
@@ -20,6 +19,7 @@ export type WalkPart = (path: string, handlers: XmlHandlers) => Promise<void>;
 const withoutPrefix = (name: string): string => name.slice(name.indexOf(':') + 1);
 
 export async function openWorkbook(file: Buffer): Promise<WalkPart> {
+  const [{ fromBufferPromise }, { SaxesParser }] = await Promise.all([import('yauzl'), import('saxes')]);
   const zip = await fromBufferPromise(file);
   if (zip.entryCount > MOST_PARTS) throw new Refusal('file_unreadable');
   const parts = new Map<string, Entry>();

@@ -38,6 +38,10 @@ export async function catalogueOf(shop) {
   return products;
 }
 
+const SCHEMAS = 'http://schemas.openxmlformats.org';
+const LINKS = `${SCHEMAS}/officeDocument/2006/relationships`;
+const NAMESPACES = `xmlns="${SCHEMAS}/spreadsheetml/2006/main" xmlns:r="${LINKS}"`;
+
 const escaped = (text) => text.replace(/[&<"]/g, (mark) => `&#${mark.charCodeAt(0)};`);
 
 /** An xlsx file laid out as Excel does it. A cell is text, a number, `{ value, format }` or `{ error }`. */
@@ -57,17 +61,21 @@ export function workbook(...sheets) {
   const parts = Object.fromEntries(
     sheets.map((rows, index) => [
       `xl/worksheets/sheet${index}.xml`,
-      `<worksheet><sheetData>${each(rows, rowXml)}</sheetData></worksheet>`,
+      `<worksheet ${NAMESPACES}><sheetData>${each(rows, rowXml)}</sheetData></worksheet>`,
     ]),
   );
   parts['xl/workbook.xml'] =
-    `<workbook><sheets>${each(sheets, (_, at) => `<sheet r:id="r${at}"/>`)}</sheets></workbook>`;
+    `<workbook ${NAMESPACES}><sheets>${each(sheets, (_, at) => `<sheet name="Sheet${at}" sheetId="${at + 1}" r:id="r${at}"/>`)}</sheets></workbook>`;
   parts['xl/_rels/workbook.xml.rels'] =
-    `<Relationships>${each(sheets, (_, at) => `<Relationship Id="r${at}" Target="worksheets/sheet${at}.xml"/>`)}</Relationships>`;
-  parts['xl/sharedStrings.xml'] = `<sst>${each(texts, (text) => `<si><t>${escaped(text)}</t></si>`)}</sst>`;
+    `<Relationships xmlns="${SCHEMAS}/package/2006/relationships">${each(sheets, (_, at) => `<Relationship Id="r${at}" Type="${LINKS}/worksheet" Target="worksheets/sheet${at}.xml"/>`)}<Relationship Id="texts" Type="${LINKS}/sharedStrings" Target="sharedStrings.xml"/><Relationship Id="styles" Type="${LINKS}/styles" Target="styles.xml"/></Relationships>`;
+  parts['xl/sharedStrings.xml'] =
+    `<sst ${NAMESPACES}>${each(texts, (text) => `<si><t>${escaped(text)}</t></si>`)}</sst>`;
+  parts['_rels/.rels'] =
+    `<Relationships xmlns="${SCHEMAS}/package/2006/relationships"><Relationship Id="book" Type="${LINKS}/officeDocument" Target="xl/workbook.xml"/></Relationships>`;
+  parts['[Content_Types].xml'] = `<Types xmlns="${SCHEMAS}/package/2006/content-types"/>`;
   const codes = each(formats, (code, at) => `<numFmt numFmtId="${164 + at}" formatCode="${escaped(code)}"/>`);
   const styles = each(formats, (_, at) => `<xf numFmtId="${164 + at}"/>`);
   parts['xl/styles.xml'] =
-    `<styleSheet><numFmts>${codes}</numFmts><cellXfs><xf numFmtId="0"/>${styles}</cellXfs></styleSheet>`;
+    `<styleSheet ${NAMESPACES}><numFmts>${codes}</numFmts><cellXfs><xf numFmtId="0"/>${styles}</cellXfs></styleSheet>`;
   return zipSync(Object.fromEntries(Object.entries(parts).map(([path, xml]) => [path, strToU8(xml)])));
 }
