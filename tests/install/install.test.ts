@@ -45,6 +45,7 @@ async function expectWorkingInstall(source) {
   await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
   await page.getByRole('button', { name: 'Sign in' }).click();
   await page.getByTestId('store-option').click();
+  await page.waitForURL(`${server.url}/`);
   await page.goto(`${server.url}/sale`);
   await page.getByTestId('scan-input').fill('8690000000012');
   await page.getByTestId('scan-input').press('Enter');
