@@ -20,6 +20,6 @@ export async function resetPasswordCommand(settings: Settings, typedEmail: strin
   );
   console.log(`Invitation code for ${email}: ${code}`);
   console.log(
-    `Enter it from the sign-in screen to choose a new password. It works once, within ${INVITATION_LIFE / DAY} days.`,
+    `Enter it under "I have an invitation" on the sign-in screen. It works once, within ${INVITATION_LIFE / DAY} days.`,
   );
 }

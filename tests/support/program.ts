@@ -16,6 +16,8 @@ const SETTINGS = {
   TLS_CERT: '',
   TLS_KEY: '',
   TRUST_PROXY: '',
+  PUBLIC_URL: '',
+  SMTP_URL: '',
 };
 
 export function scratchFolder() {
