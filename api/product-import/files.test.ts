@@ -36,6 +36,8 @@ test.each(
       '8690000000012',
       '"8,690,000,000,012"',
     ),
+    'mixed line ends and a trailing separator': TURKISH.replace('\r\n', '\n').replaceAll('\r', ';\r'),
+    'no-break spaces': TURKISH.replace('1.250,00', '1\u00a0250,00').replace('Ürün Adı', 'Ürün\u00a0Adı'),
     'titles repeated': TURKISH.replace(/(.*\r\n)(.*\r\n)/, '$1$2$1'),
     'a workbook of text': workbook(
       CLEAN.trim()

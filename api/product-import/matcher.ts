@@ -49,26 +49,29 @@ export async function loadCandidates(db: Db, drafts: Draft[]): Promise<Candidate
 
 /** Decides which product each row of one file means: by export id, then by barcode, then by name. */
 export class Matcher {
-  /** Ids and barcode keys anywhere in the file. A product that has one belongs to that row, not to a namesake. */
-  private readonly mentioned = new Set<string>();
+  /** The first row with each id or barcode key. A product that has one belongs to that row, not to a namesake. */
+  private readonly firstRowWith = new Map<string, number>();
   private readonly rowByProduct = new Map<string, number>();
-  private readonly rowByKey = new Map<string, number>();
   private readonly rowByName = new Map<string, number>();
 
-  expect({ id, barcodes }: Pick<Draft, 'id' | 'barcodes'>): void {
-    if (id) this.mentioned.add(id);
-    for (const code of barcodes) this.mentioned.add(barcodeKey(code));
+  /** Call for every row, in the file's order, before matching any. */
+  expect(row: number, { id, barcodes }: Pick<Draft, 'id' | 'barcodes'>): void {
+    for (const key of barcodes.map(barcodeKey).concat(id ?? [])) {
+      if (!this.firstRowWith.has(key)) this.firstRowWith.set(key, row);
+    }
   }
 
   /** The existing product, or undefined for a new one. */
   match(draft: Draft, { byId, byKey, byName }: Candidates): ProductRecord | undefined {
     const { id = '', barcodes, fields } = draft;
-    this.refuseRepeat(id);
+    const first = this.firstRowWith.get(id) ?? draft.row;
+    if (first !== draft.row) throw new Refusal('row_repeats', { row: first });
     let product = byId.get(id)?.state === 'deleted' ? undefined : byId.get(id);
     for (const code of barcodes) {
-      const row = this.rowByKey.get(barcodeKey(code));
-      if (row) throw new Refusal('row_repeats_barcode', { code, row });
-      const holder = byKey.get(barcodeKey(code));
+      const key = barcodeKey(code);
+      const row = this.firstRowWith.get(key)!;
+      if (row !== draft.row) throw new Refusal('row_repeats_barcode', { code, row });
+      const holder = byKey.get(key);
       product ??= holder;
       if (holder && holder.id !== product?.id) throw codeIsTaken(code, holder);
     }
@@ -78,27 +81,24 @@ export class Matcher {
       product = this.namesake(byName.get(fold(fields.name)) ?? []);
     }
     if (product?.state === 'archived') throw new Refusal('row_archived', { name: product.name });
-    if (product) this.refuseRepeat(product.id);
+    const rival = product && this.rowByProduct.get(product.id);
+    if (rival) throw new Refusal('row_repeats', { row: rival });
     return product;
   }
 
   /** Call once the row is known to be good, so that later rows cannot mean the same product. */
-  accept({ row, id, barcodes, fields }: Draft, productId: string): void {
-    this.rowByProduct.set(productId, row).set(id ?? productId, row);
-    for (const code of barcodes) this.rowByKey.set(barcodeKey(code), row);
+  accept({ row, barcodes, fields }: Draft, productId: string): void {
+    this.rowByProduct.set(productId, row);
     if (barcodes.length === 0 && fields.name) this.rowByName.set(fold(fields.name), row);
-  }
-
-  private refuseRepeat(productId: string): void {
-    const row = this.rowByProduct.get(productId);
-    if (row) throw new Refusal('row_repeats', { row });
   }
 
   private namesake(products: ProductRecord[]): ProductRecord | undefined {
     const free = products.filter(
       (product) =>
         !this.rowByProduct.has(product.id) &&
-        ![product.id, ...editableOf(product).barcodes.map(barcodeKey)].some((key) => this.mentioned.has(key)),
+        ![product.id, ...editableOf(product).barcodes.map(barcodeKey)].some((key) =>
+          this.firstRowWith.has(key),
+        ),
     );
     const onSale = free.filter(({ state }) => state === 'active');
     const uncoded = onSale.filter(({ barcodes }) => barcodes === '[]');

@@ -14,6 +14,8 @@ import type { Draft } from './row';
 
 const TOTAL_WORDS = /^(total|totals|subtotal|grandtotal|sum|toplam|aratoplam|geneltoplam)$/;
 
+const BLANK: Editable = { ...PRODUCT_DEFAULTS, name: '', barcodes: [], unit: 'piece', salePrice: 0 };
+
 /** What one good row will do. */
 export interface Step {
   id: string;
@@ -60,7 +62,7 @@ function startingPoint({ id, barcodes, fields: { name, salePrice, askPrice } }: 
   if (!id && barcodes.length === 0 && TOTAL_WORDS.test(squash(name)))
     throw new Refusal('row_is_total', { name });
   if (salePrice === undefined && !askPrice) throw new Refusal('row_needs_price');
-  return { ...PRODUCT_DEFAULTS, name, barcodes: [], unit: 'piece', salePrice: 0 };
+  return BLANK;
 }
 
 /** Reads only, so a preview and the import itself reach the same decisions. */

@@ -1,4 +1,4 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { setImmediate as letOthersRun, setTimeout as rest } from 'node:timers/promises';
 import { createCategory, findCategoryNamed } from '@/api/categories/save';
 import type { Database, Tx } from '@/api/db/database';
 import { batches } from '@/api/db/statement';
@@ -9,6 +9,7 @@ import { moveStock } from '@/api/stock/move';
 import type { QueryOf } from '@/domain/contract/endpoint';
 import type { ImportProgress, ImportReport, productImportApi } from '@/domain/contract/product-import';
 import { Refusal } from '@/domain/refusal';
+import { fold } from '@/domain/search';
 import type { Language } from '@/locales/strings';
 import { isUsable } from './columns';
 import { Matcher } from './matcher';
@@ -17,7 +18,9 @@ import { draftOf, explainRowFault, identityOf, type Draft } from './row';
 import { describeColumns, readProductTable, type ProductTable } from './table';
 
 /** Writes take turns, so a sale waits for at most one batch. */
-const BATCH_ROWS = 200;
+const BATCH_ROWS = 160;
+/** A request takes several turns of the event loop. Without a pause it would wait a batch for each. */
+const REST_MS = 2;
 const MOST_ERRORS_LISTED = 10_000;
 
 interface ImportJob extends QueryOf<typeof productImportApi.run> {
@@ -27,19 +30,22 @@ interface ImportJob extends QueryOf<typeof productImportApi.run> {
   onProgress(progress: ImportProgress): void;
 }
 
-async function matcherFor(table: ProductTable): Promise<Matcher> {
-  const matcher = new Matcher();
-  for (const rows of batches(table.rows, BATCH_ROWS * 5)) {
+/** Shows every row to the matcher, and returns them by name: each commit then rewrites few pages of the name index. */
+async function survey(table: ProductTable, matcher: Matcher): Promise<SheetRow[]> {
+  const nameColumn = table.uses.indexOf('name');
+  const named: { name: string; row: SheetRow }[] = [];
+  for (const rows of batches(table.rows, BATCH_ROWS * 2)) {
     for (const row of rows) {
+      named.push({ name: fold(String(row.cells[nameColumn])), row });
       try {
-        matcher.expect(identityOf(table, row));
+        matcher.expect(row.number, identityOf(table, row));
       } catch {
         // Reported when the row's turn comes.
       }
     }
     await letOthersRun();
   }
-  return matcher;
+  return named.sort((a, b) => (a.name < b.name ? -1 : a.name > b.name ? 1 : 0)).map(({ row }) => row);
 }
 
 async function apply(tx: Tx, steps: Step[], { userId, storeId }: ImportJob): Promise<Step[]> {
@@ -79,8 +85,7 @@ export async function importProducts(database: Database, job: ImportJob): Promis
     columns: describeColumns(table),
   };
   const refuse = (row: number, error: unknown): void => {
-    const message = explainRowFault(error, language);
-    if (report.refused++ < MOST_ERRORS_LISTED) report.errors.push({ row, message });
+    report.refused = report.errors.push({ row, message: explainRowFault(error, language) });
   };
 
   if (!isUsable(table.uses)) {
@@ -98,9 +103,9 @@ export async function importProducts(database: Database, job: ImportJob): Promis
       return [];
     }
   };
-  const context: PlanContext = { storeId, matcher: await matcherFor(table), refuse };
+  const context: PlanContext = { storeId, matcher: new Matcher(), refuse };
   let done = 0;
-  for (const rows of batches(table.rows, BATCH_ROWS)) {
+  for (const rows of batches(await survey(table, context.matcher), BATCH_ROWS)) {
     const drafts = rows.flatMap(draftsOf);
     const steps = dryRun
       ? await database.read((db) => planBatch(db, drafts, context))
@@ -111,8 +116,7 @@ export async function importProducts(database: Database, job: ImportJob): Promis
       if (stockKept) report.stockKept++;
     }
     job.onProgress({ done: (done += rows.length), total: table.rows.length });
-    await letOthersRun();
+    await rest(REST_MS);
   }
-  report.errors.sort((a, b) => a.row - b.row);
-  return report;
+  return { ...report, errors: report.errors.sort((a, b) => a.row - b.row).slice(0, MOST_ERRORS_LISTED) };
 }

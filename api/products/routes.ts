@@ -36,7 +36,8 @@ export const productRoutes = [
         clientRef,
         kind: 'product',
         storeId: null,
-        load: (id) => requireProduct(tx.db, id),
+        // The first reply was lost, and the form may have been corrected since.
+        load: (id) => updateProduct(tx, actor.id, id, fields, takeOverFrom),
         async create(id) {
           const product = await createProduct(tx, actor.id, id, fields, takeOverFrom);
           for (const { storeId, quantity } of openingStock) {

@@ -27,6 +27,7 @@ import { useStrings } from '@/hooks/useStrings';
 import { commonStrings } from '@/locales/common';
 import { productStrings } from '@/locales/products';
 import { useOnline } from '@/stores/replica';
+import { useLayout } from '@/theme';
 import { BarcodesCard } from './BarcodesCard';
 import type { ProductEditor, ProductForm } from './useProductEditor';
 
@@ -84,7 +85,7 @@ function PricesCard({ form }: { form: ProductForm }): ReactElement {
   return (
     <Card>
       <SectionTitle icon="pricetag-outline" accent="green" title={t('prices')} hint={t('pricesHint')} />
-      <Grid min={150} keepColumns maxColumns={3}>
+      <Grid min={135} keepColumns maxColumns={3}>
         <FormMoney form={form} name="salePrice" label={t('salePrice')} required={!askPrice} />
         <FormMoney form={form} name="costPrice" label={t('costPrice')} />
         <NumberField {...vat} {...input} label={t('vatRate')} suffix="%" read={readVatRate} write={String} />
@@ -118,35 +119,38 @@ export function EditorScreen({
   const t = useStrings(productStrings);
   const common = useStrings(commonStrings);
   const online = useOnline();
+  const { wide } = useLayout();
   const { form, submit, saving } = editor;
   const unit = useWatch({ control: form.control, name: 'unit' });
   const footer = (
     <>
       <FormFailure form={form} />
-      <Button label={common('save')} busy={saving} onPress={submit} />
+      <Button label={common('save')} busy={saving} onPress={submit} style={wide && styles.save} />
     </>
   );
   return (
-    <Screen title={title} back={back} width="form" footer={footer}>
+    <Screen title={title} back={back} footer={footer}>
       {!online && <Notice kind="warning" icon="cloud-offline-outline" message={t('offline')} />}
       {notice}
-      <DetailsCard form={form} />
-      <BarcodesCard {...editor} />
-      <PricesCard form={form} />
-      <Card>
-        <SectionTitle icon="layers-outline" accent="amber" title={t('stock')} hint={stockHint} />
-        {stock}
-        <FormQuantity
-          form={form}
-          name="criticalLevel"
-          unit={unit}
-          label={t('criticalLevel')}
-          hint={t('criticalHint')}
-        />
-      </Card>
-      {children}
+      <Grid min={420} maxColumns={2}>
+        <DetailsCard form={form} />
+        <PricesCard form={form} />
+        <BarcodesCard {...editor} />
+        <Card>
+          <SectionTitle icon="layers-outline" accent="amber" title={t('stock')} hint={stockHint} />
+          {stock}
+          <FormQuantity
+            form={form}
+            name="criticalLevel"
+            unit={unit}
+            label={t('criticalLevel')}
+            hint={t('criticalHint')}
+          />
+        </Card>
+      </Grid>
+      <Row>{children}</Row>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ grow: { flex: 1 } });
+const styles = StyleSheet.create({ grow: { flex: 1 }, save: { alignSelf: 'flex-end', minWidth: 240 } });

@@ -3,6 +3,8 @@ import { useMemo, type ReactElement } from 'react';
 import { levelTone, StockBadge } from '@/components/stock/StockBadge';
 import { Badge } from '@/components/ui/Badge';
 import { DataTable, type TableColumn } from '@/components/ui/DataTable';
+import { Row } from '@/components/ui/Flex';
+import { Text } from '@/components/ui/Text';
 import type { VirtualListProps } from '@/components/ui/VirtualList';
 import type { TillProduct } from '@/domain/catalogue';
 import type { Milli } from '@/domain/quantity';
@@ -35,6 +37,7 @@ export function ProductTable({ levelOf, ...list }: Props): ReactElement {
 
   const price = (product: TillProduct) => (product.askPrice ? t('asked') : format.money(product.salePrice));
   const level = ({ id, unit }: TillProduct) => levelOf && format.quantity(levelOf(id), unit);
+  const toneOf = ({ id }: TillProduct) => levelTone(levelOf?.(id) ?? 0);
   const badge = ({ id, criticalLevel }: TillProduct) =>
     levelOf ? (
       <StockBadge status={stockStatus(levelOf(id), criticalLevel)} />
@@ -59,7 +62,7 @@ export function ProductTable({ levelOf, ...list }: Props): ReactElement {
       width: 100,
       numeric: true,
       cell: level,
-      tone: ({ id }) => levelTone(levelOf?.(id) ?? 0),
+      tone: toneOf,
     },
     { key: 'status', title: t('status'), width: 90, cell: badge },
   ];
@@ -71,11 +74,16 @@ export function ProductTable({ levelOf, ...list }: Props): ReactElement {
       onPressRow={mayEdit ? openProduct : undefined}
       phoneRow={(product) => ({
         title: product.name,
-        subtitle: [codesOf(product), levelOf && `${t('stock')} ${level(product)}`]
-          .filter(Boolean)
-          .join(' · '),
+        subtitle: codesOf(product),
         value: price(product),
-        detail: badge(product),
+        detail: (
+          <Row>
+            <Text variant="label" numeric tone={toneOf(product) ?? 'muted'}>
+              {level(product)}
+            </Text>
+            {badge(product)}
+          </Row>
+        ),
         testID: 'product-row',
       })}
     />
