@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { dayOf } from '@/domain/day';
 import { expect, PHONE, test } from './fixtures';
 
 const button = (within, name) => within.getByRole('button', { name, exact: true });
@@ -69,7 +70,10 @@ test('Acceptance 12: a void restores stock, and the summary shows the refund in 
   await expect(page.getByText('Voided', { exact: true })).toBeVisible();
   await expect(button(page, 'Void sale')).toHaveCount(0);
   expect(await level(shop, milk)).toBe('10');
-  // SUMMARY
+
+  const today = dayOf(shop.clock(), 'Europe/Istanbul');
+  const { returns } = await shop.admin.get(`/reports/daily?storeId=${shop.storeId}&date=${today}`);
+  expect(returns.byMethod).toMatchObject({ card: '60.00', cash: '40.00' });
 });
 
 test('a manager takes back part of a weight once, though the first reply is lost', async ({
