@@ -1,7 +1,7 @@
 import type { TillProduct } from './catalogue';
 import { sumOf } from './fixed-point';
 import { LIMITS } from './limits';
-import { amountFor, percentOf, type Minor } from './money';
+import { percentOf, type Minor } from './money';
 import { requireFitsUnit, type Milli, type Unit } from './quantity';
 import { Refusal } from './refusal';
 import { lineTotalOf, type SaleTotals } from './totals';
@@ -103,7 +103,7 @@ export function changeLine(cart: Cart, key: string, change: { quantity: Milli; d
   const lines = cart.lines.map((line) => {
     if (line.key !== key) return line;
     const changed = priceLine({ ...line, ...change });
-    requireFits(amountFor(changed.quantity, changed.unitPrice), change.discount, 'line');
+    requireFits(changed.lineTotal + changed.lineDiscount, change.discount, 'line');
     return changed;
   });
   return withLines(cart, lines);

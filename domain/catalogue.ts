@@ -2,7 +2,7 @@ import { barcodeKey, readingsOf } from './barcodes';
 import type { ProductRow } from './contract/sync';
 import type { Minor } from './money';
 import type { Milli, Unit } from './quantity';
-import { matchesWords, productSearchText, searchWords } from './search';
+import { fold, matchesWords, productSearchText, searchWords } from './search';
 
 /** What a till knows of a product on sale. It never holds a cost. An edit replaces the object. */
 export interface TillProduct {
@@ -28,6 +28,8 @@ interface SearchEntry {
   product: TillProduct;
 }
 
+const INDEX_STEP = 2000;
+
 const entryOf = (product: TillProduct): SearchEntry => ({ text: productSearchText(product), product });
 const byText = (a: SearchEntry, b: SearchEntry): number => (a.text < b.text ? -1 : a.text > b.text ? 1 : 0);
 
@@ -39,6 +41,8 @@ export class Catalogue {
   private readonly byKey = new Map<string, TillProduct>();
   /** Built on first use, because a scan does not need it. */
   private index: SearchEntry[] | undefined;
+  /** The index so far. A map's iterator also reaches the products that are put in meanwhile. */
+  private draft: { entries: SearchEntry[]; rest: Iterator<TillProduct> } | undefined;
 
   apply(rows: readonly ProductRow[], removedIds: readonly string[] = []): void {
     if (rows.length + removedIds.length === 0) return;
@@ -80,11 +84,51 @@ export class Catalogue {
   search(query: string, limit = Infinity): TillProduct[] {
     const words = searchWords(query);
     const found: TillProduct[] = [];
-    for (const { text, product } of (this.index ??= [...this.products.values()].map(entryOf).sort(byText))) {
+    for (const { text, product } of this.sorted()) {
       if (found.length >= limit) break;
       if (matchesWords(text, words)) found.push(product);
     }
     return found;
+  }
+
+  /** As `search`, with names that start with the query first. */
+  suggest(query: string, limit: number): TillProduct[] {
+    const index = this.sorted();
+    const start = fold(query.trim());
+    let first = 0;
+    for (let end = index.length; first < end;) {
+      const middle = (first + end) >> 1;
+      if (index[middle]!.text < start) first = middle + 1;
+      else end = middle;
+    }
+    const leading = index
+      .slice(first, first + limit)
+      .filter(({ text }) => text.startsWith(start))
+      .map(({ product }) => product);
+    const others = leading.length < limit ? this.search(query, limit) : [];
+    return [...new Set([...leading, ...others])].slice(0, limit);
+  }
+
+  /** Does a small part of the work that the first search would do. False once there is none left. */
+  prepareSearch(): boolean {
+    if (this.index) return false;
+    this.draft ??= { entries: [], rest: this.products.values() };
+    const { entries, rest } = this.draft;
+    for (let count = 0; count < INDEX_STEP; count++) {
+      const next = rest.next();
+      if (next.done) {
+        this.index = entries.filter(({ product }) => this.products.get(product.id) === product).sort(byText);
+        this.draft = undefined;
+        return false;
+      }
+      entries.push(entryOf(next.value));
+    }
+    return true;
+  }
+
+  private sorted(): SearchEntry[] {
+    while (!this.index) this.prepareSearch();
+    return this.index;
   }
 
   private put(row: ProductRow): TillProduct {

@@ -5,9 +5,8 @@ import type { SaleInput } from '@/domain/contract/sales';
 import type { Instant } from '@/domain/day';
 import type { Minor } from '@/domain/money';
 import type { Receipt } from '@/domain/receipt';
-import { Refusal } from '@/domain/refusal';
 import type { Platform } from './platform';
-import { readCached } from './storage/types';
+import { readCached, refuseUnsaved } from './storage/types';
 
 /** Long enough for a scan to be painted first, and for a burst of scans to share one write. */
 const SAVE_DELAY_MS = 60;
@@ -53,6 +52,7 @@ export interface Carts {
   /** A cart in hand is parked in its place. */
   resume(clientRef: string, at: Instant): void;
   discardParked(clientRef: string): void;
+  closeReceipt(): void;
   /** On a rejection the cart is as it was. A second call meanwhile does nothing. */
   sell(checkout: Omit<Checkout, 'receiptNo'>): Promise<void>;
 }
@@ -152,6 +152,8 @@ export function createCarts(parts: CartsParts): Carts {
     discardParked: (clientRef) =>
       update(({ parked }) => ({ parked: parked.filter((other) => other.clientRef !== clientRef) })),
 
+    closeReceipt: () => void (state.getState().receipt && state.setState({ receipt: undefined })),
+
     async sell(details) {
       const owner = key;
       const { cart, clientRef, parked, checkout: underWay } = state.getState();
@@ -160,15 +162,12 @@ export function createCarts(parts: CartsParts): Carts {
       cancelSave = void cancelSave?.();
       state.setState({ checkout: saved.checkout });
       // Saved before the queue sees it: after a crash, `open` queues this same sale and the server keeps one.
-      await finish(owner, saved, async () => {
-        try {
-          const checkout = { ...details, receiptNo: (spareReceiptNo ??= await parts.nextReceiptNo()) };
-          await write(owner, { ...saved, checkout });
-          return checkout;
-        } catch (error) {
-          throw new Refusal('device_save_failed', { cause: (error as Error).message });
-        }
-      });
+      const note = async (): Promise<Checkout> => {
+        const checkout = { ...details, receiptNo: (spareReceiptNo ??= await parts.nextReceiptNo()) };
+        await write(owner, { ...saved, checkout });
+        return checkout;
+      };
+      await finish(owner, saved, () => note().catch(refuseUnsaved));
     },
   };
 }

@@ -1,4 +1,5 @@
 import { setBackgroundColorAsync } from 'expo-system-ui';
+import { AppState, BackHandler } from 'react-native';
 
 export interface PageLook {
   language: string;
@@ -18,4 +19,18 @@ export function namePage(_title: string): void {}
 /** Only a browser has its own ways to leave a screen. Returns a function that stops asking. */
 export function askBeforeLeaving(_mayLeave: () => Promise<boolean>): () => void {
   return () => undefined;
+}
+
+/** Gives Android's or the browser's Back to a step within a screen. Returns a function that stops it. */
+export function takeOverBack(onBack: () => void): () => void {
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    onBack();
+    return true;
+  });
+  return () => subscription.remove();
+}
+
+/** The last moment at which something can surely be saved. */
+export function onLeavingApp(listener: () => void): void {
+  AppState.addEventListener('change', (status) => status !== 'active' && listener());
 }

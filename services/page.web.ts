@@ -30,3 +30,19 @@ export function askBeforeLeaving(mayLeave: () => Promise<boolean>): () => void {
   navigation?.addEventListener('navigate', onNavigate, { signal: listening.signal });
   return () => listening.abort();
 }
+
+export function takeOverBack(onBack: () => void): () => void {
+  const { navigation } = window as { navigation?: Navigation };
+  const onNavigate = (event: Event) => {
+    if ((event as NavigateEvent).navigationType !== 'traverse' || !event.cancelable) return;
+    event.preventDefault();
+    onBack();
+  };
+  navigation?.addEventListener('navigate', onNavigate);
+  return () => navigation?.removeEventListener('navigate', onNavigate);
+}
+
+export function onLeavingApp(listener: () => void): void {
+  window.addEventListener('pagehide', listener);
+  document.addEventListener('visibilitychange', listener);
+}

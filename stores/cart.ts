@@ -3,7 +3,8 @@ import { useStore } from 'zustand';
 import { recordSale } from '@/repositories/sales';
 import { createCarts, type CartsState } from '@/services/carts';
 import { till } from '@/services/device';
-import { onLeavingApp, onSavedElsewhere } from '@/services/storage/watch';
+import { onLeavingApp } from '@/services/page';
+import { watchOtherTabs } from '@/services/storage/other-tabs';
 import type { Account } from '@/services/account';
 
 /** The signed-in user's carts in the chosen store. Every tab of a browser shows the same ones. */
@@ -24,7 +25,7 @@ function openFor({ user, storeId }: Account): void {
 
 openFor(till.account.getState());
 till.account.subscribe(openFor);
-onSavedElsewhere((key) => void carts.follow(key));
+watchOtherTabs((key) => void carts.follow(key));
 onLeavingApp(carts.flush);
 
 export function useCarts<Picked>(pick: (state: CartsState) => Picked): Picked {

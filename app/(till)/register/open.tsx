@@ -1,0 +1,1 @@
+export { OpenRegisterScreen as default } from '@/components/register/OpenRegisterScreen';

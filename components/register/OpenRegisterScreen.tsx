@@ -1,0 +1,73 @@
+import { router, useIsFocused } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import * as z from 'zod';
+import { FormFailure, FormMoney } from '@/components/form/fields';
+import { useSchemaForm } from '@/components/form/useSchemaForm';
+import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { openRegisterInput } from '@/domain/contract/registers';
+import { useClientRef } from '@/hooks/useClientRef';
+import { useFormat } from '@/hooks/useFormat';
+import { useServerData } from '@/hooks/useServerData';
+import { useStrings } from '@/hooks/useStrings';
+import { saleStrings } from '@/locales/sale';
+import { fetchLastCount, openRegister } from '@/repositories/registers';
+import { useStoreId } from '@/stores/account';
+import { useOpenRegister } from '@/stores/replica';
+
+const schema = z.object({ openingFloat: openRegisterInput.shape.openingFloat.out });
+
+export function OpenRegisterScreen(): ReactElement {
+  const t = useStrings(saleStrings);
+  const format = useFormat();
+  const storeId = useStoreId();
+  const clientRef = useClientRef();
+  const { data: last } = useServerData(['last-count', storeId], () => fetchLastCount(storeId));
+  const { form, submit, saving, dirty } = useSchemaForm(schema, {}, ({ openingFloat }) =>
+    openRegister({ clientRef, storeId, openingFloat }),
+  );
+
+  const lastCount = last?.countedCash;
+  useEffect(() => {
+    if (lastCount !== undefined && !dirty) form.reset({ openingFloat: lastCount });
+  }, [form, lastCount, dirty]);
+
+  // Also when another till opens it first.
+  const open = useOpenRegister() !== null;
+  const done = useIsFocused() && open && !saving;
+  useEffect(() => void (done && router.dismissTo('/sale')), [done]);
+
+  return (
+    <Screen title={t('openRegister')} back="/" width="form">
+      <Card>
+        <SectionTitle icon="lock-open-outline" accent="green" title={t('floatTitle')} hint={t('floatHint')} />
+        <FormMoney
+          form={form}
+          name="openingFloat"
+          label={t('openingFloat')}
+          hint={
+            last
+              ? t('lastCount', {
+                  amount: format.money(last.countedCash),
+                  when: format.dateTime(last.closedAt),
+                })
+              : undefined
+          }
+          autoFocus
+          onSubmitEditing={submit}
+          testID="opening-float"
+        />
+        <FormFailure form={form} />
+        <Button
+          size="large"
+          label={t('openRegister')}
+          busy={saving}
+          onPress={submit}
+          testID="open-register"
+        />
+      </Card>
+    </Screen>
+  );
+}

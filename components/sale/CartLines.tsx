@@ -1,0 +1,50 @@
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, type NativeScrollEvent } from 'react-native';
+import { Empty } from '@/components/ui/Placeholders';
+import { useStrings } from '@/hooks/useStrings';
+import { saleStrings } from '@/locales/sale';
+import { useCarts } from '@/stores/cart';
+import { CartLineRow } from './CartLineRow';
+
+const FIRST_ROWS = 120;
+const MORE_ROWS = 40;
+
+/** The newest line is on top, so a scan draws one row and needs no measuring. Far rows are drawn on the way down. */
+export const CartLines = memo(function CartLines(): ReactElement {
+  const t = useStrings(saleStrings);
+  const lines = useCarts(({ cart }) => cart.lines);
+  const turn = lines[0]?.turn;
+  const [drawn, setDrawn] = useState(FIRST_ROWS);
+  const list = useRef<ScrollView>(null);
+  const scrolled = useRef(false);
+
+  useEffect(() => {
+    if (scrolled.current) list.current?.scrollTo({ y: 0, animated: false });
+  }, [turn]);
+
+  const onScroll = ({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) => {
+    scrolled.current = contentOffset.y > 0;
+    const nearEnd = contentOffset.y + 3 * layoutMeasurement.height > contentSize.height;
+    if (!scrolled.current) setDrawn(FIRST_ROWS);
+    else if (nearEnd && drawn < lines.length) setDrawn(drawn + MORE_ROWS);
+  };
+  return (
+    <ScrollView
+      ref={list}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={50}
+      onScroll={({ nativeEvent }) => onScroll(nativeEvent)}
+      contentContainerStyle={lines.length === 0 && styles.centred}
+    >
+      {lines.slice(0, drawn).map((line) => (
+        // A line rung up again is drawn anew on top, which is cheaper than moving every row past it.
+        <CartLineRow key={`${line.turn}:${line.key}`} line={line} latest={line.turn === turn} />
+      ))}
+      {lines.length === 0 && (
+        <Empty compact icon="cart-outline" title={t('cartEmpty')} message={t('cartEmptyHint')} />
+      )}
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({ centred: { flexGrow: 1, justifyContent: 'center' } });
