@@ -83,6 +83,7 @@ function codeFromNumber(value: number): string {
 /** `asWritten` is for our own export, where a cell is exactly one code, however odd. */
 export function readCodes(cell: Cell, asWritten: boolean): string[] {
   if (typeof cell === 'number') return [codeFromNumber(cell)];
+  if (/^\d{1,20}$/.test(cell)) return [cell];
   if (SCIENTIFIC.test(cell)) throw new Refusal('cell_code_damaged', { text: cell });
   const text = field.text.parse(fromCsvText(cell));
   if (asWritten) return [field.barcode.parse(text)];

@@ -89,19 +89,26 @@ export function draftOf(table: ProductTable, row: SheetRow): Draft {
 
   const price = cells[table.uses.indexOf('salePrice')];
   const variable = String(price).toLowerCase() === VARIABLE_PRICE;
-  const fields = {
-    name: read('name', readName),
-    unit: read('unit', readUnit) ?? (read('byWeight', readYesNo) ? 'kg' : undefined),
-    salePrice: variable ? undefined : read('salePrice', readPrice),
-    costPrice: read('costPrice', readPrice),
-    vatRate: read('vatRate', (cell) => readVatRate(String(cell))),
-    askPrice: variable || read('askPrice', readYesNo),
-  } satisfies Draft['fields'];
+  const fields: Draft['fields'] = {};
+  const take = <Name extends keyof Draft['fields']>(name: Name, value: Draft['fields'][Name]): void => {
+    if (value !== undefined) fields[name] = value;
+  };
+  take('name', read('name', readName));
+  take('unit', read('unit', readUnit) ?? (read('byWeight', readYesNo) ? 'kg' : undefined));
+  take('salePrice', variable ? undefined : read('salePrice', readPrice));
+  take('costPrice', read('costPrice', readPrice));
+  take(
+    'vatRate',
+    read('vatRate', (cell) => readVatRate(String(cell))),
+  );
+  take('askPrice', variable || read('askPrice', readYesNo));
+  const { id, barcodes } = identityOf(table, row);
   return {
     row: row.number,
-    ...identityOf(table, row),
+    id,
+    barcodes,
     category: read('category', readName),
-    fields: Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)),
+    fields,
     quantitiesIn: (unit) => ({
       stock: read('stock', (cell) => readAmountOf(cell, unit, price)),
       criticalLevel: read('criticalLevel', (cell) =>

@@ -18,14 +18,11 @@ const overwrite = statement((db, { id, ...row }: ProductRecord) =>
 const freeCodes = statement((db, id: string) => db.deleteFrom('barcodes').where('productId', '=', id));
 
 function auditEventOf({ before, after }: ProductChange): AuditEvent {
-  return {
-    entity: 'product',
-    entityId: after.id,
-    label: after.name,
-    action: !before ? 'create' : before.state === after.state ? 'update' : ACTION_TO_REACH[after.state],
-    before: before && editableOf(before),
-    after: editableOf(after),
-  };
+  const { id: entityId, name: label, salePrice, state } = after;
+  // Each later change records the value that it replaced, so a new product's entry can be short.
+  if (!before) return { entity: 'product', entityId, label, action: 'create', after: { salePrice } };
+  const action = before.state === state ? 'update' : ACTION_TO_REACH[state];
+  return { entity: 'product', entityId, label, action, before: editableOf(before), after: editableOf(after) };
 }
 
 /** Every change to a product ends here. The caller has checked that no other product holds its barcodes. */
