@@ -4,6 +4,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import type { Product } from './freshness';
+import { addServiceWorker } from './service-worker';
 import { EXPO_ENV, runNode, tool } from './tools';
 
 const COMPRESSIBLE = /\.(js|css|html|json|webmanifest|svg|ttf|wasm|wav|ico)$/;
@@ -31,13 +32,14 @@ async function precompress(folder: string): Promise<void> {
 }
 
 /** In order, each given the output folder. Compression is last, so that it covers every file. */
-const STEPS = [exportApp, precompress];
+const STEPS = [exportApp, addServiceWorker, precompress];
 
 export const web: Product = {
   folder: 'dist/web',
   sources: [
     ...['app', 'components', 'hooks', 'stores', 'repositories', 'services', 'domain', 'theme', 'locales'],
-    ...['assets', 'public', 'app.json', 'metro.config.js', 'package-lock.json', 'scripts/build-web.ts'],
+    ...['assets', 'public', 'app.json', 'metro.config.js', 'package-lock.json'],
+    ...['scripts/build-web.ts', 'scripts/service-worker.ts'],
   ],
   async make(folder) {
     console.error('Building the web app. This takes a minute or two…');

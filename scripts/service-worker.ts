@@ -1,9 +1,10 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { generateSW, getManifest } from 'workbox-build';
 
 /** Adds what lets the exported web app start with no network. */
 export async function addServiceWorker(webRoot: string): Promise<void> {
+  // Slow to load, and most starts build nothing.
+  const { generateSW, getManifest } = await import('workbox-build');
   // Workbox's defaults skip everything under assets/node_modules, and any large file.
   const files = {
     globDirectory: webRoot,
