@@ -1,5 +1,6 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { Empty, LoadFailure, Loading } from '@/components/ui/Placeholders';
 import { Text } from '@/components/ui/Text';
 import type { Catalogue, TillProduct } from '@/domain/catalogue';
@@ -64,6 +65,10 @@ export function OnSaleList({ query, categoryId }: ListFilters): ReactElement {
     () => ({ revision, items: matching(catalogue, { query, categoryId }) }),
     [catalogue, revision, query, categoryId],
   );
+  const list = useRef<FlashListRef<TillProduct>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, categoryId]);
 
   if (!ready) return failure ? <LoadFailure error={failure} onRetry={till.replica.pull} /> : <Loading />;
   return (
@@ -71,9 +76,8 @@ export function OnSaleList({ query, categoryId }: ListFilters): ReactElement {
       <Text role="status" variant="label" tone="muted">
         {t('count', { count: items.length, total: format.count(items.length) })}
       </Text>
-      {/* The key starts each category at the top. */}
       <ProductTable
-        key={categoryId}
+        ref={list}
         items={items}
         levelOf={levelOf}
         empty={<Nothing {...{ query, categoryId }} />}

@@ -16,7 +16,7 @@ import { commonStrings } from '@/locales/common';
 import { productStrings } from '@/locales/products';
 import { useCan } from '@/stores/account';
 
-interface Props extends Pick<VirtualListProps<TillProduct>, 'items' | 'empty' | 'onLoadMore'> {
+interface Props extends Pick<VirtualListProps<TillProduct>, 'items' | 'empty' | 'onLoadMore' | 'ref'> {
   /** Left out for archived products, whose levels the till does not hold. */
   levelOf?: (productId: string) => Milli;
 }

@@ -131,3 +131,33 @@ test('a cashier can search the list but not edit', async ({ page, shop, visit })
   await page.goto(`/products/${milk.id}`);
   await expect(page).not.toHaveURL(/products/);
 });
+
+test('an unknown code at the till becomes a product, and lands in the cart', async ({
+  page,
+  shop,
+  visit,
+}) => {
+  await shop.addProduct({ barcodes: ['A1'] });
+  await shop.openRegister();
+  await visit('/sale');
+  await expect(page.getByTestId('scan-input')).toBeVisible();
+  await scan(page, '8690000000012');
+  await button(page, 'Add new product').click();
+  await expect(field(page, 'Barcode')).toHaveValue('8690000000012');
+  await field(page, 'Name').fill('Tea');
+  await field(page, 'Sale price').fill('12.50');
+  await button(page, 'Save').click();
+  await expect(page.getByTestId('cart-line')).toHaveText([/Tea.*12\.50/]);
+});
+
+test('a new search starts at the top of the list', async ({ page, shop, visit }) => {
+  await Promise.all(
+    Array.from({ length: 80 }, (_, index) => shop.addProduct({ name: `Item ${100 + index}` })),
+  );
+  await visit('/products');
+  await row(page, 'Item 100').hover();
+  await page.mouse.wheel(0, 10_000);
+  await expect(row(page, 'Item 100')).not.toBeInViewport();
+  await field(page, 'Search or scan').fill('item');
+  await expect(row(page, 'Item 100')).toBeInViewport();
+});
