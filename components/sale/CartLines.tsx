@@ -1,9 +1,10 @@
-import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, type NativeScrollEvent } from 'react-native';
 import { Empty } from '@/components/ui/Placeholders';
 import { useStrings } from '@/hooks/useStrings';
 import { saleStrings } from '@/locales/sale';
 import { useCarts } from '@/stores/cart';
+import { useStep } from '@/stores/selling';
 import { CartLineRow } from './CartLineRow';
 
 const FIRST_ROWS = 120;
@@ -17,6 +18,11 @@ export const CartLines = memo(function CartLines(): ReactElement {
   const [drawn, setDrawn] = useState(FIRST_ROWS);
   const list = useRef<ScrollView>(null);
   const scrolled = useRef(false);
+  // The rows go once Payment has been painted, so that Confirm neither updates nor removes them.
+  const hidden = useStep() !== 'cart';
+  const settled = useDeferredValue(hidden);
+  const selling = useCarts(({ checkout }) => checkout !== undefined);
+  const shown = selling || (hidden && settled) ? [] : lines.slice(0, drawn);
 
   useEffect(() => {
     if (scrolled.current) list.current?.scrollTo({ y: 0, animated: false });
@@ -36,7 +42,7 @@ export const CartLines = memo(function CartLines(): ReactElement {
       onScroll={({ nativeEvent }) => onScroll(nativeEvent)}
       contentContainerStyle={lines.length === 0 && styles.centred}
     >
-      {lines.slice(0, drawn).map((line) => (
+      {shown.map((line) => (
         // A line rung up again is drawn anew on top, which is cheaper than moving every row past it.
         <CartLineRow key={`${line.turn}:${line.key}`} line={line} latest={line.turn === turn} />
       ))}
