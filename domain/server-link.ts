@@ -1,8 +1,8 @@
 import * as z from 'zod';
 
 const HAS_SCHEME = /^[a-z][a-z\d+.-]*:\/\//i;
-/** A number, a bare name, a .local name or a named port: a machine in the shop, which has no certificate. */
-const IN_THE_SHOP = /^([\d.]+|[^./]+|[^/]+\.local|[^/]+:\d+)(\/|$)/i;
+/** A number, a bare name or a .local name: a machine in the shop, which has no certificate. */
+const IN_THE_SHOP = /^([\d.]+|[^./]+|[^/]+\.local)(:\d+)?(\/|$)/i;
 const LOOPBACK = /^(localhost|\[?::1\]?|(::ffff:)?127(\.\d+){3})$/;
 
 function webAddress(text: string): URL | undefined {

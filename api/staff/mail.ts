@@ -33,7 +33,7 @@ export async function sendMail({ smtp, from }: MailSettings, { to, subject, text
   const deadline = AbortSignal.timeout(TIMEOUT_MS);
   await new Promise((resolve, reject) => {
     deadline.onabort = () => reject(deadline.reason);
-    // As an object, the address is one recipient even if it holds a comma.
+    // Given as text, an address with a comma would be split into two recipients.
     transport.sendMail({ from, to: { name: '', address: to }, subject, text }).then(resolve, reject);
   });
 }
