@@ -38,7 +38,7 @@ export function AuditRow({ entry }: { entry: AuditEntry }): ReactElement {
   const changes = entry.changes
     .map((change) => wordChange(change, format))
     .filter(({ from, to }) => from ?? to);
-  const created = entry.action === 'create';
+  const initial = changes.filter(({ to }) => to !== entry.label).map(({ field, to }) => `${field}: ${to}`);
   return (
     <Row gap="md" align="flex-start" style={styles.row} testID="audit-entry">
       <IconTile icon={ICONS[entry.entity]} accent={ACCENTS[entry.action]} />
@@ -52,22 +52,20 @@ export function AuditRow({ entry }: { entry: AuditEntry }): ReactElement {
         <Text variant="caption" tone="muted">
           {[t(`entity.${entry.entity}`), entry.userName, format.dateTime(entry.at)].join(' · ')}
         </Text>
-        {created ? (
-          <Text variant="caption">{changes.map(({ field, to }) => `${field}: ${to}`).join(' · ')}</Text>
-        ) : (
-          changes.map(({ field, from = none, to = none }) => (
-            <Text key={field} variant="label">
-              {field}:{' '}
-              <Text variant="label" tone="red">
-                {from}
-              </Text>{' '}
-              →{' '}
-              <Text variant="label" tone="green">
-                {to}
+        {entry.action === 'create'
+          ? initial.length > 0 && <Text variant="caption">{initial.join(' · ')}</Text>
+          : changes.map(({ field, from = none, to = none }) => (
+              <Text key={field} variant="label">
+                {field}:{' '}
+                <Text variant="label" tone="red">
+                  {from}
+                </Text>{' '}
+                →{' '}
+                <Text variant="label" tone="green">
+                  {to}
+                </Text>
               </Text>
-            </Text>
-          ))
-        )}
+            ))}
       </Column>
     </Row>
   );

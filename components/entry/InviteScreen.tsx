@@ -46,7 +46,7 @@ function InviteForm({ code }: { code: string | undefined }): ReactElement {
   );
   return (
     <EntryCard>
-      {!code && (
+      {(!code || form.formState.errors.pasted) && (
         <FormText form={form} name="pasted" label={t('invitation')} icon="link-outline" {...VERBATIM} />
       )}
       <FormPassword form={form} name="password" fresh returnKeyType="go" onSubmitEditing={submit} />

@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
 import { QrCode } from '@/components/barcode/QrCode';
 import { Button } from '@/components/ui/Button';
@@ -12,7 +11,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useStrings } from '@/hooks/useStrings';
 import { commonStrings } from '@/locales/common';
 import { staffStrings } from '@/locales/staff';
-import { canShareText, shareText } from '@/services/share-text';
+import { canShareText, copyText, shareText } from '@/services/share-text';
 import { useServerAddress } from '@/stores/account';
 
 export function InvitationDialog({
@@ -29,7 +28,7 @@ export function InvitationDialog({
   const [outcome, setOutcome] = useState<'copied' | 'failed'>();
   const link = invited.inviteUrl ?? invitationLink(serverAddress, invited.inviteCode);
   const fail = () => setOutcome('failed');
-  const copy = () => setStringAsync(link).then((done) => setOutcome(done ? 'copied' : 'failed'), fail);
+  const copy = () => copyText(link).then((done) => setOutcome(done ? 'copied' : 'failed'), fail);
   return (
     <Dialog
       title={t('linkTitle', { name: invited.displayName })}
