@@ -148,7 +148,7 @@ test("Acceptance 9: a cashier's menu lacks Staff, Product edit and Reports, and 
   await page.getByTestId('more-products').click();
   await expect(page.getByText('Milk')).toBeVisible();
   await expect(page.getByRole('button', { name: /add|new product/i })).toHaveCount(0);
-  for (const route of ['/staff', '/reports', '/products/new', `/products/${milk.id}`]) {
+  for (const route of ['/staff', '/audit', '/products/new', `/products/${milk.id}`]) {
     await page.goto(route);
     await expect(page).toHaveURL('/');
   }
@@ -161,7 +161,7 @@ test("Acceptance 9: a cashier's menu lacks Staff, Product edit and Reports, and 
   const replies = [
     await page.request.get('/api/staff', { headers }),
     await page.request.put(`/api/products/${milk.id}`, { headers, data: { salePrice: '1.00' } }),
-    await page.request.get('/api/reports/staff?from=2026-03-01&to=2026-03-31', { headers }),
+    await page.request.get('/api/reports/daily/records?figure=grossProfit&date=2026-03-10', { headers }),
   ];
   expect(replies.map((reply) => reply.status())).toEqual([403, 403, 403]);
 });

@@ -81,6 +81,11 @@ export const EXPECTATIONS = {
     await shop.admin.delete(`/products/${productId}`);
     return { id: productId };
   }),
+  'POST /products/import': managers(({ storeId }) => ({
+    query: { storeId },
+    file: 'Name,Price,Stock\nTea,1.00,4\n',
+  })),
+  'GET /products/import/:id': managers(() => ({ id: randomUUID() })),
   'POST /products/internal-code': managers(),
 
   'GET /stock': staff(inStore),
