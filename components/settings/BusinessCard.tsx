@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormCurrency, FormTimeZone } from '@/components/account/fields';
 import { FormFailure, FormText } from '@/components/form/fields';
@@ -33,15 +33,17 @@ export function BusinessCard({ business }: { business: Business }): ReactElement
   const t = useStrings(settingsStrings);
   const account = useStrings(accountStrings);
   const common = useStrings(commonStrings);
+  const [saved, setSaved] = useState<Business>();
   const { form, submit, saving, dirty } = useSchemaForm(businessInput, editable(business), async (values) => {
-    form.reset(editable(await updateBusiness(values)));
+    setSaved(await updateBusiness(values));
     toast.success(common('saved'));
   });
   useUnsavedGuard(dirty);
   const currency = useWatch({ control: form.control, name: 'currency' });
 
-  // The till's copy may be an old one at first. What the admin has typed stays.
   const { reset } = form;
+  useEffect(() => saved && reset(editable(saved), { keepDirtyValues: false }), [reset, saved]);
+  // The till's copy may be an old one at first. What the admin has typed stays.
   useEffect(() => reset(editable(business), { keepDirtyValues: true }), [reset, business]);
 
   return (

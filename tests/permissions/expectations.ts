@@ -104,6 +104,7 @@ export const EXPECTATIONS = {
   'GET /registers/current': staff(inStore),
   'GET /registers/last': staff(inStore),
   'POST /registers/:id/close': staff((r) => ({ id: r.sessionId, body: { countedCash: '0.00' } })),
+  'GET /quick-keys': staff(inStore),
   'GET /takings': staff(inStore),
 
   'POST /sales': staff((r) => ({
