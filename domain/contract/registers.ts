@@ -51,6 +51,8 @@ export const closeRegisterInput = z.object({
 });
 export type CloseRegisterInput = z.output<typeof closeRegisterInput>;
 
+export const countForm = z.object({ countedCash: field.moneyFromZero.out, note: field.note });
+
 /** `unsettled` is the store's refused queue items, which are in none of the sums. */
 const currentSession = registerSession.extend({ unsettled: tally });
 export type CurrentSession = z.output<typeof currentSession>;

@@ -1,0 +1,1 @@
+export { CloseRegisterScreen as default } from '@/components/register/CloseRegisterScreen';
