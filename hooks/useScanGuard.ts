@@ -25,7 +25,12 @@ export function useScanGuard(input: TextInputProps, keys: FieldKeys): TextInputP
       const inserted = insertedText(before, text, selection.current);
       const at = performance.now();
       if (!inserted) trail.reset();
-      for (const character of inserted) trail.push({ text: character, at }, before);
+      // Several keys can come in one change, and a scan may start after the first of them, as in `2*`.
+      let soFar = before;
+      for (const character of inserted) {
+        trail.push({ text: character, at }, soFar);
+        if (text === before + inserted) soFar += character;
+      }
       reported.current = { text, value: input.value };
       selection.current = undefined;
       input.onChangeText?.(text);
