@@ -31,8 +31,3 @@ onLeavingApp(carts.flush);
 export function useCarts<Picked>(pick: (state: CartsState) => Picked): Picked {
   return useStore(carts.state, pick);
 }
-
-/** Whether there is a cart with something in it, in hand or parked. */
-export function useHasUnsoldCart(): boolean {
-  return useCarts(({ cart, parked }) => cart.lines.length + parked.length > 0);
-}
