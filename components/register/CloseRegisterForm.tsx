@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { FormFailure, FormText } from '@/components/form/fields';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
@@ -41,6 +41,7 @@ export function CloseRegisterForm({ session, refresh }: Props): ReactElement {
   const { expectedCash, unsettled } = session;
   const [first, setFirst] = useState(expectedCash);
   const [opened, setOpened] = useState<CellAddress>();
+  const releaseGuard = useRef<() => void>(undefined);
   const today = dayOf(till.now(), format.timeZone);
 
   const { form, submit, saving, dirty } = useSchemaForm(
@@ -66,11 +67,14 @@ export function CloseRegisterForm({ session, refresh }: Props): ReactElement {
         if (isRefused(error)) void refresh();
         throw isUnreachable(error) ? new Error(t('noReply')) : error;
       });
-      release();
+      releaseGuard.current?.();
       router.replace('/summary');
     },
   );
   const release = useUnsavedGuard(dirty);
+  useEffect(() => {
+    releaseGuard.current = release;
+  }, [release]);
   // Until the count begins, a change in expected cash is no news.
   if (!dirty && first !== expectedCash) setFirst(expectedCash);
 
