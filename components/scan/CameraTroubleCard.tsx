@@ -29,7 +29,7 @@ export function CameraTroubleCard({ trouble, onRetry, onFold }: Props): ReactEle
           {t(`${trouble}Hint`)}
         </Text>
       </Column>
-      {trouble === 'denied' && <CameraSettingsButton onRetry={onRetry} />}
+      {(trouble === 'denied' || trouble === 'unseen') && <CameraSettingsButton onRetry={onRetry} />}
       {trouble === 'failed' && <Button look="pale" size="small" label={common('retry')} onPress={onRetry} />}
       {onFold && <IconButton icon="chevron-up" label={t('hideCamera')} onPress={onFold} />}
     </View>

@@ -1,5 +1,5 @@
-/** Why there is no picture. */
-export type CameraTrouble = 'denied' | 'insecure' | 'absent' | 'failed';
+/** Why there is no picture. `unseen` is a browser that has no access and shows no camera to ask about. */
+export type CameraTrouble = 'denied' | 'insecure' | 'absent' | 'unseen' | 'failed';
 
 export type CameraStatus =
   { state: 'starting' } | { state: 'live'; hasTorch: boolean } | { state: CameraTrouble };

@@ -1,4 +1,4 @@
-import { isGtin } from '@/domain/barcodes';
+import { barcodeKey, isGtin } from '@/domain/barcodes';
 import { spellingsOf, type KeyedText } from './scan';
 
 // A scanner is a keyboard, so only what was typed and how evenly tells it from a person.
@@ -19,8 +19,10 @@ const STEADY_WITHIN_MS = 12;
 /** The least that a person takes to reach for the scanner. */
 const PAUSE_MS = 250;
 
+/** Too likely as a sum to be taken for an unknown code: 20, 1250, 58.99. */
 const EVERYDAY_SUM = /^([1-9]\d{0,2}0?|\d{1,6}[.,]\d{1,3})$/;
-const NO_SUM = /\d{8}|^0\d{3}|[^\d\s.,%+−-].*\d|\d.*[^\d\s.,%+−-].|[^\d\s.,%+−-]{4}/;
+/** Nobody types these as a sum: eight digits that are not round, a leading zero, or a long run with a letter. */
+const NO_SUM = /\d{8}(?!\d)(?<!000)|\d{10}|^0\d{3}|^(?=.*[a-z]).{6}/i;
 
 export function joinKeys(keys: readonly Keystroke[]): KeyedText {
   return {
@@ -43,15 +45,22 @@ function byMachine(keys: readonly Keystroke[]): boolean {
   return gaps.length >= 3 && steady.length >= gaps.length * 0.75;
 }
 
-/** For keys that spell a product's code or a valid GTIN. A person may type the same by chance or on purpose. */
-function codeWasScanned(keys: readonly Keystroke[], target: KeyTarget): boolean {
-  const { text } = joinKeys(keys);
-  if (target === 'none') return true;
-  if (target === 'number' && (NO_SUM.test(text) || /^\d{6}/.test(text))) return true;
+/** A person may type a product's code or a valid GTIN too, so the shorter it is the more its timing must show. */
+function isScannedCode(
+  keys: readonly Keystroke[],
+  target: KeyTarget,
+  isKnown: (code: string) => boolean,
+): boolean {
+  const keyed = joinKeys(keys);
+  const { text } = keyed;
+  const known = spellingsOf(keyed).some(isKnown);
+  if (!known && !spellingsOf(keyed).some(isGtin)) return false;
+  if (target === 'none' || (known && text.length >= 8)) return true;
+  if (target === 'number' && (NO_SUM.test(text) || text.length >= 6)) return true;
   return text.length >= 3 && byMachine(keys);
 }
 
-function unknownWasScanned(keys: readonly Keystroke[], target: KeyTarget): boolean {
+function isScannedUnknown(keys: readonly Keystroke[], target: KeyTarget): boolean {
   const { text } = joinKeys(keys);
   if (target === 'none') return text.length >= 3 || byMachine(keys);
   if (target === 'number')
@@ -75,21 +84,28 @@ export function findScanStart(
     0,
     ...gaps.flatMap((gap, index) => (gap > gapMs ? [index + 1] : [])),
   ];
-  const spells = (start: number, test: (code: string) => boolean): boolean =>
-    spellingsOf(joinKeys(keys.slice(start))).some(test) && codeWasScanned(keys.slice(start), target);
+  const textFrom = (start: number): string => joinKeys(keys.slice(start)).text;
 
   // A wireless scanner may stall in mid-code, so the longest reading that makes sense wins.
   const starts = startsAfter(pace * 2 + STEADY_WITHIN_MS);
-  const recognised = starts.find((start) => spells(start, (code) => isKnown(code) || isGtin(code)));
-  if (recognised !== undefined) return recognised;
+  const longest = starts.find((start) => isScannedCode(keys.slice(start), target, isKnown));
+  if (longest !== undefined) {
+    // A typed 0 pads a GTIN without spoiling it, and is still no part of the scan.
+    const key = barcodeKey(textFrom(longest));
+    return starts.filter((start) => barcodeKey(textFrom(start)) === key).at(-1);
+  }
 
-  // A slow scanner can follow typing with no change of pace.
-  const tail = [13, 12]
-    .map((length) => keys.length - length)
-    .find((start) => start > 0 && spells(start, (code) => isGtin(code) && isKnown(code)));
-  if (tail !== undefined && target !== 'none' && keys.length - tail > tail) return tail;
+  // A slow scanner can follow a short sum with no change of pace.
+  const afterSum = [keys.length - 13, keys.length - 12].find(
+    (start) =>
+      start > 0 &&
+      EVERYDAY_SUM.test(joinKeys(keys.slice(0, start)).text) &&
+      isGtin(textFrom(start)) &&
+      isKnown(textFrom(start)),
+  );
+  if (afterSum !== undefined && target === 'number') return afterSum;
 
   return startsAfter(Math.max(PAUSE_MS, pace * 3))
     .reverse()
-    .find((start) => unknownWasScanned(keys.slice(start), target));
+    .find((start) => isScannedUnknown(keys.slice(start), target));
 }

@@ -10,9 +10,10 @@ async function cameraPermission(): Promise<PermissionStatus | undefined> {
 /** The stream runs until `signal` aborts. */
 export async function openWebcam(
   signal: AbortSignal,
-): Promise<MediaStream | 'denied' | 'insecure' | 'absent'> {
+): Promise<MediaStream | 'denied' | 'insecure' | 'absent' | 'unseen'> {
   if (!window.isSecureContext) return 'insecure';
-  if ((await cameraPermission())?.state === 'denied') return 'denied';
+  const permission = (await cameraPermission())?.state;
+  if (permission === 'denied') return 'denied';
   try {
     const stream = await navigator.mediaDevices.getUserMedia({ video: REAR_CAMERA });
     const stop = (): void => stream.getTracks().forEach((track) => track.stop());
@@ -21,7 +22,8 @@ export async function openWebcam(
     return stream;
   } catch (error) {
     const { name } = error as DOMException;
-    if (name === 'NotFoundError') return 'absent';
+    // A camera that the system keeps from the browser looks like none, until access has been given.
+    if (name === 'NotFoundError') return permission === 'granted' ? 'absent' : 'unseen';
     if (name === 'NotAllowedError') return 'denied';
     throw error;
   }
