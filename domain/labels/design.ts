@@ -31,7 +31,7 @@ export interface LabelDesign {
 export const LINE_HEIGHT = 1.2;
 /** The narrowest bar that ordinary printers and scanners manage. */
 const NARROWEST = 0.25;
-const WIDEST = 0.5;
+const WIDEST = 0.375;
 /** A dot of a 203 dpi roll printer. Bars that are not whole dots print unevenly. */
 const ROLL_DOT = 0.125;
 /** A generous width for a character, as a share of the font size. */

@@ -1,7 +1,8 @@
 import { execFileSync, spawnSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { barcodeKey } from '@/domain/barcodes';
+import { LABEL_PAPERS, slotOn } from '@/domain/labels/papers';
 import { decodePicture } from '@/tests/support/barcodes';
 import { expect, scan, test } from './fixtures';
 
@@ -27,7 +28,7 @@ async function pickAll(page, shop, visit, copies) {
 }
 
 /** Prints, makes a PDF of the page that the print dialog was given, and gives the codes read from each of its pages. */
-async function printAndDecode(page, dotsPerInch) {
+async function printAndDecode(page, paperId, dotsPerInch) {
   await page.getByTestId('print-labels').click();
   await expect(page.getByText('The print dialog was opened')).toBeVisible();
   const printer = await page.context().newPage();
@@ -37,14 +38,27 @@ async function printAndDecode(page, dotsPerInch) {
   await printer.pdf({ path: pdf, preferCSSPageSize: true });
   await printer.close();
 
-  const folder = path.dirname(pdf);
-  execFileSync('pdftoppm', ['-png', '-gray', '-r', String(dotsPerInch), pdf, path.join(folder, 'page')]);
+  // Row by row, because the decoder reports equal barcodes that lie one under another as one.
+  const paper = LABEL_PAPERS[paperId];
+  const dots = (millimetres) => String(Math.round((millimetres / 25.4) * dotsPerInch));
   const pages = [];
-  for (const file of readdirSync(folder)
-    .filter((name) => name.endsWith('.png'))
-    .sort()) {
-    const found = await decodePicture(readFileSync(path.join(folder, file)));
-    pages.push(found.map(({ text }) => barcodeKey(text)));
+  for (let row = 0; row < paper.rows; row++) {
+    const folder = path.join(path.dirname(pdf), `row-${row}`);
+    mkdirSync(folder);
+    const band = ['-y', dots(slotOn(paper, row * paper.columns).y), '-H', dots(paper.label.height)];
+    execFileSync('pdftoppm', [
+      '-png',
+      '-gray',
+      '-r',
+      String(dotsPerInch),
+      ...band,
+      pdf,
+      path.join(folder, 'page'),
+    ]);
+    for (const [index, file] of readdirSync(folder).sort().entries()) {
+      const found = await decodePicture(readFileSync(path.join(folder, file)));
+      (pages[index] ??= []).push(...found.map(({ text }) => barcodeKey(text)));
+    }
   }
   return pages;
 }
@@ -62,7 +76,7 @@ test.describe('printed labels', () => {
   test('80 labels in five formats make 4 pages, and all 80 decode', async ({ page, shop, visit }) => {
     await pickAll(page, shop, visit, 16);
     await expect(page.getByText('Page 1 of 4')).toBeVisible();
-    const pages = await printAndDecode(page, 200);
+    const pages = await printAndDecode(page, 'a4-24', 200);
     expect(pages.map((codes) => codes.length)).toEqual([24, 24, 24, 8]);
     expect(pages.flat().sort()).toEqual(keysOf(16));
   });
@@ -70,9 +84,11 @@ test.describe('printed labels', () => {
   test('the smallest sheet and roll decode too', async ({ page, shop, visit }) => {
     await pickAll(page, shop, visit, 1);
     await choosePaper(page, 'A4, 65 a sheet');
-    expect((await printAndDecode(page, 300)).map((codes) => codes.sort())).toEqual([keysOf(1)]);
+    expect((await printAndDecode(page, 'a4-65', 300)).map((codes) => codes.sort())).toEqual([keysOf(1)]);
     await choosePaper(page, 'Roll (40 × 20 mm)');
-    expect(await printAndDecode(page, 203)).toEqual(PRODUCTS.map(({ code }) => [barcodeKey(code)]));
+    expect(await printAndDecode(page, 'roll-40x20', 203)).toEqual(
+      PRODUCTS.map(({ code }) => [barcodeKey(code)]),
+    );
   });
 });
 
