@@ -10,7 +10,7 @@ import { ScanCatcher } from './ScanCatcher';
 let mockInFront = true;
 jest.mock('expo-router', () => ({ useIsFocused: () => mockInFront }));
 jest.mock('expo-camera', () => {
-  const { View } = require('react-native');
+  const { View } = jest.requireActual('react-native');
   return {
     Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
     CameraView: (props) => <View testID="lens" {...props} />,

@@ -15,6 +15,9 @@ const OPTIONS: ReaderOptions = {
   maxNumberOfSymbols: 1,
 };
 
+/** The middle first: a bright surround makes a dim label look all black to the decoder. */
+const FRAME_SHARES = [0.7, 1];
+
 let canvas: OffscreenCanvasRenderingContext2D | undefined;
 
 async function decode({ frame, wasmAddress }: DecodeRequest): Promise<string[]> {
@@ -24,8 +27,13 @@ async function decode({ frame, wasmAddress }: DecodeRequest): Promise<string[]> 
     canvas = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true })!;
   canvas.drawImage(frame, 0, 0);
   frame.close();
-  const found = await readBarcodes(canvas.getImageData(0, 0, width, height), OPTIONS);
-  return found.map(({ text }) => text);
+  for (const share of FRAME_SHARES) {
+    const [across, down] = [Math.round(width * share), Math.round(height * share)];
+    const middle = canvas.getImageData((width - across) >> 1, (height - down) >> 1, across, down);
+    const found = await readBarcodes(middle, OPTIONS);
+    if (found.length > 0) return found.map(({ text }) => text);
+  }
+  return [];
 }
 
 self.onmessage = async ({ data, ports }: MessageEvent<DecodeRequest>) => {
