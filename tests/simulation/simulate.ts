@@ -100,9 +100,10 @@ function actionsOf(scene) {
     const { item, waits, ...effects } = nextWrite(scene, device);
     const write = { ref: item.ref, kind: item.kind, makerId: item.makerId, fate: 'unknown', ...effects };
     writes.push(write);
+    // An app that has crashed shows the cashier nothing.
     (waits ? till.queue.addAndAwait(item) : till.queue.add(item)).then(
-      () => (write.fate = 'confirmed'),
-      () => (write.fate = 'rejected'),
+      () => life.over || (write.fate = 'confirmed'),
+      () => life.over || (write.fate = 'rejected'),
     );
   }
 
