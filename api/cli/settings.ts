@@ -55,7 +55,7 @@ function proxiesIn(text: string | undefined): string[] {
 }
 
 function locationIn(url: string | undefined, dataDir: string): DatabaseLocation {
-  if (!url) return { file: path.join(dataDir, 'barcode-store.db') };
+  if (!url) return { file: databaseFileIn(dataDir) };
   if (/^postgres(ql)?:\/\//.test(url)) return { url };
   // The value may hold a password, so it is not repeated.
   throw new Error('DATABASE_URL must look like postgres://user:password@host/database.');
@@ -105,4 +105,8 @@ export function readInvocation(args: string[], env: Environment): Invocation {
       };
     },
   };
+}
+
+export function databaseFileIn(dataDir: string): string {
+  return path.join(dataDir, 'barcode-store.db');
 }
