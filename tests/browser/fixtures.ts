@@ -8,6 +8,7 @@ export const PHONE = { width: 390, height: 844 };
 
 export const test = base.extend({
   /** The real server and the exported web app, on an empty database. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   server: async ({}, provide) => {
     const server = await startServer();
     await serveWebApp(server.app, path.resolve('dist/web'));

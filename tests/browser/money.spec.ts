@@ -74,6 +74,9 @@ test('Acceptance 12: a void restores stock, and the summary shows the refund in 
   const today = dayOf(shop.clock(), 'Europe/Istanbul');
   const { returns } = await shop.admin.get(`/reports/daily?storeId=${shop.storeId}&date=${today}`);
   expect(returns.byMethod).toMatchObject({ card: '60.00', cash: '40.00' });
+  await page.goto('/summary');
+  await expect(page.getByTestId('methods-card-1')).toContainText('60.00');
+  await expect(page.getByTestId('methods-cash-1')).toContainText('40.00');
 });
 
 test('a manager takes back part of a weight once, though the first reply is lost', async ({
