@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffectEvent, useLayoutEffect } from 'react';
 import { isOverlayOpen } from './overlays';
 import type { Shortcuts } from './useShortcuts';
 
@@ -11,7 +11,8 @@ export function useShortcuts(shortcuts: Shortcuts): void {
     event.preventDefault();
     if (!event.repeat) action();
   });
-  useEffect(() => {
+  // Before the paint, so that a key works as soon as its screen shows.
+  useLayoutEffect(() => {
     const listener = (event: KeyboardEvent) => onKey(event);
     // Text fields stop their keys from bubbling.
     document.addEventListener('keydown', listener, true);
