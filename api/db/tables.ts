@@ -141,6 +141,8 @@ export interface Tables {
     cartDiscount: Minor;
     discountTotal: Minor;
     total: Minor;
+    /** The sum of its lines' costs, so that profit by day reads no lines. */
+    cost: Minor;
     change: Minor;
     createdAt: Instant;
     receivedAt: Instant;

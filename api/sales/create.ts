@@ -8,6 +8,7 @@ import { placeRecord } from '@/api/registers/placement';
 import { moveStock } from '@/api/stock/move';
 import { once } from '@/api/sync/once';
 import type { Sale, SaleInput } from '@/domain/contract/sales';
+import { sumOf } from '@/domain/fixed-point';
 import { LIMITS } from '@/domain/limits';
 import { amountFor } from '@/domain/money';
 import { paidBy, requireWithinCreditLimit, settlePayments, type PaymentLine } from '@/domain/payments';
@@ -90,6 +91,7 @@ async function storeSale(tx: Tx, id: string, input: SaleInput, cashierId: string
   }
   const settled = settlePayments(priced.total, input.payments);
 
+  const lines = priced.lines.map((line, position) => lineRow(id, line, position));
   const sale: SaleRow = {
     id,
     clientRef: input.clientRef,
@@ -102,13 +104,13 @@ async function storeSale(tx: Tx, id: string, input: SaleInput, cashierId: string
     cartDiscount: input.cartDiscount ?? 0,
     discountTotal: priced.discountTotal,
     total: priced.total,
+    cost: sumOf(lines, (line) => line.cost),
     change: settled.change,
     createdAt: at,
     receivedAt: tx.now,
     late,
     stalePrice: bit(stalePrice),
   };
-  const lines = priced.lines.map((line, position) => lineRow(id, line, position));
   const payments = settled.payments.map((payment) => paymentRow(sale, payment));
 
   await chargeAccount(tx, sale, paidBy('credit', settled.payments));

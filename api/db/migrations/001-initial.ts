@@ -79,8 +79,8 @@ const TABLES: Record<string, Table> = {
   sales: {
     key: 'id',
     text: 'id clientRef receiptNo storeId sessionId? cashierId customerId?',
-    integers: 'subtotal cartDiscount discountTotal total change createdAt receivedAt late stalePrice',
-    indexes: ['storeId createdAt cashierId total discountTotal', 'receiptNo'],
+    integers: 'subtotal cartDiscount discountTotal total cost change createdAt receivedAt late stalePrice',
+    indexes: ['storeId createdAt cashierId total discountTotal cost', 'receiptNo'],
     appendOnly: true,
   },
   saleLines: {
