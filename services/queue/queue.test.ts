@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { DAY, HOUR } from '@/domain/day';
+import { errorReply } from '@/tests/support/inject-fetch';
 import { standInTill, until } from '@/tests/support/stand-in-till';
 
 const waitingIn = (till) => till.queue.state.getState().waiting;
@@ -32,9 +33,11 @@ describe('the queue', () => {
     const { backend, till, time, platform, items, milkLine } = await standInTill();
     const attempts = [];
     const start = time.now;
-    platform.fetch = (url) => {
-      if (url.endsWith('/sales')) attempts.push((time.now - start) / 1000);
-      return Promise.reject(new Error('offline'));
+    // Only sales fail: a till that goes offline and hears from the server again retries at once.
+    platform.fetch = async (url, init) => {
+      if (!url.endsWith('/sales')) return backend.fetch(url, init);
+      attempts.push((time.now - start) / 1000);
+      return errorReply(500, 'server_fault');
     };
     await till.queue.add(items.sale(milkLine()));
     await time.advance(0);
