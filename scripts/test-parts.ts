@@ -2,45 +2,12 @@ import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import build from './build';
 import { provideBrowser } from './chromium';
+import { jestCounts, NONE, playwrightCounts, type Counts } from './test-reports';
 import { EXPO_ENV, runNode, tool, type Environment } from './tools';
-
-export interface Counts {
-  passed: number;
-  failed: number;
-  skipped: number;
-}
 
 type Part = (args: string[]) => Promise<Counts>;
 
-interface JestReport {
-  numPassedTests: number;
-  numFailedTests: number;
-  numTotalTests: number;
-}
-
-interface PlaywrightReport {
-  stats: { expected: number; unexpected: number; flaky: number; skipped: number };
-}
-
-export const NONE: Counts = { passed: 0, failed: 0, skipped: 0 };
 const REPORT = path.resolve('.cache', `test-report-${process.pid}.json`);
-
-/** Vitest writes Jest's format. */
-const jestCounts = ({
-  numPassedTests: passed,
-  numFailedTests: failed,
-  numTotalTests,
-}: JestReport): Counts => ({
-  passed,
-  failed,
-  skipped: numTotalTests - passed - failed,
-});
-
-const playwrightCounts = ({ stats }: PlaywrightReport): Counts => ({
-  passed: stats.expected,
-  failed: stats.unexpected + stats.flaky,
-  skipped: stats.skipped,
-});
 
 /** A check is not a test, so it adds to the counts only by failing. */
 async function check(args: string[], env?: Environment): Promise<Counts> {

@@ -1,4 +1,5 @@
-import { NONE, SLOW_PARTS, USUAL_PARTS, type Counts } from './test-parts';
+import { SLOW_PARTS, USUAL_PARTS } from './test-parts';
+import { NONE, type Counts } from './test-reports';
 
 const PARTS = { ...USUAL_PARTS, ...SLOW_PARTS };
 
@@ -21,7 +22,7 @@ export default async function test(args: string[]): Promise<void> {
       console.error(error.message);
       return { ...NONE, failed: 1 };
     });
-    summary.push(`${name.padEnd(8)} ${tally(counts)}`);
+    summary.push(`${name.padEnd(8)} ${tally(counts)}`, ...counts.failures.map((title) => `  - ${title}`));
     passed += counts.passed;
     failed += counts.failed;
   }
