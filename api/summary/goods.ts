@@ -17,11 +17,11 @@ function linesIn(db: Db, scope: Scope) {
       'vatRate',
       minus('quantity').as('quantity'),
       minus('amount').as('amount'),
-      minus('cost').as('cost'),
+      minus('refundLines.cost').as('cost'),
     ]);
   return salesIn(db, scope)
     .innerJoin('saleLines', 'saleLines.saleId', 'sales.id')
-    .select(['productId', 'vatRate', 'quantity', 'netTotal as amount', 'cost'])
+    .select(['productId', 'vatRate', 'quantity', 'netTotal as amount', 'saleLines.cost'])
     .unionAll(refunded)
     .as('lines');
 }

@@ -169,9 +169,9 @@ function selectParts(
     case 'netSales':
       return lines('netTotal', 'amount');
     case 'costOfGoods':
-      return lines('cost', 'cost');
+      return lines('saleLines.cost', 'refundLines.cost');
     case 'grossProfit':
-      return lines(sql`"netTotal" - cost`, sql`amount - cost`);
+      return lines(sql`"netTotal" - "saleLines".cost`, sql`amount - "refundLines".cost`);
     case 'collections':
       return [partsFrom(payments('collection'), COLLECTION)];
     case 'income':
