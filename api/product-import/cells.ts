@@ -16,6 +16,10 @@ const SCIENTIFIC = /^\d(?:[.,]\d+E\+?|E\+)\d+$/i;
 /** Excel keeps 15 digits of a number. */
 const EXACT_IN_EXCEL = 1e15;
 
+/** A word of another alphabet, taken for Latin text, is nothing but accented letters. */
+const isGarbled = (word: string): boolean =>
+  /^[À-ÿĞİŞğış]{3,}$/.test(word) && word.replace(/[ÇĞİÖŞÜçğıöşü]/g, '').length > 1;
+
 const wordsFor = <Value>(lists: [Value, string][]): Map<string, Value> =>
   new Map(lists.flatMap(([value, words]) => words.split(' ').map((word) => [word, value] as const)));
 
@@ -32,7 +36,11 @@ const YES_NO_WORDS = wordsFor([
   [false, 'no n false 0 hayir h yanlis'],
 ]);
 
-export const readName = (cell: Cell): string => field.name.parse(fromCsvText(String(cell)));
+export function readName(cell: Cell): string {
+  const name = field.name.parse(fromCsvText(String(cell)));
+  if (name.split(/\P{L}+/u).some(isGarbled)) throw new Refusal('cell_garbled', { text: name });
+  return name;
+}
 
 export function readId(cell: Cell): string {
   const id = field.id.safeParse(cell).data;

@@ -10,10 +10,12 @@ async function imported(file) {
   return { errors, products: await catalogueOf(shop) };
 }
 
-const WINDOWS_1254 = new TextDecoder('windows-1254').decode(
-  Uint8Array.from({ length: 256 }, (_, byte) => byte),
-);
-const asWindows1254 = (text) => [...text].map((letter) => WINDOWS_1254.indexOf(letter));
+function savedAs(encoding, text) {
+  if (encoding === 'utf-8') return text;
+  const letters = new TextDecoder(encoding).decode(Uint8Array.from({ length: 256 }, (_, byte) => byte));
+  return [...text].map((letter) => letters.indexOf(letter));
+}
+const asWindows1254 = (text) => savedAs('windows-1254', text);
 
 const CLEAN = 'Barcode,Name,Price,VAT\n00001036,Şeker,12.50,1\n8690000000012,Yoğurt,1250.00,10\n';
 const TURKISH =
@@ -74,6 +76,27 @@ test.each(
 test('one Turkish letter is enough, however late in the file', async () => {
   const file = asWindows1254(`Ad;Fiyat\n${';\n'.repeat(150_000)}Şeker;12,50`);
   expect((await imported(file)).products).toMatchObject([{ name: 'Şeker', salePrice: '12.50' }]);
+});
+
+test.each([
+  ['utf-8', 'Молоко', 'Γάλα'],
+  ['windows-1252', 'Café à la crème', 'Jalapeño'],
+  ['windows-1254', 'AY ÇEKİRDEĞİ', 'Üçü bir arada çiğ ışığı'],
+])('names saved as %s keep their letters', async (encoding, ...names) => {
+  const { products } = await imported(savedAs(encoding, `Name,Price\n${names.join(',1\n')},2`));
+  expect(products.map(({ name }) => name).sort()).toEqual(names.sort());
+});
+
+test.each([
+  ['windows-1251', 'Сыр 45%'],
+  ['windows-1253', 'Γάλα 1 L'],
+  ['windows-1255', 'חלב טרי'],
+  ['windows-1256', 'حليب'],
+])('a name that %s has garbled is refused, with the cure', async (encoding, name) => {
+  expect(await imported(savedAs(encoding, `Name,Price\n${name},1\nTea,2`))).toMatchObject({
+    errors: [{ row: 2, message: expect.stringContaining('CSV UTF-8') }],
+    products: [{ name: 'Tea' }],
+  });
 });
 
 test("a workbook's dates, errors and rounded codes are refused by row", async () => {

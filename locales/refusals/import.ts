@@ -28,6 +28,7 @@ export const importRefusals = strings({
     row_needs_price: 'A new product needs a sale price',
     cell_code_damaged:
       'Excel has damaged this code ({{text}}). Format the column as text and enter the code again',
+    cell_garbled: 'The letters of "{{text}}" are garbled. In Excel, save the file as "CSV UTF-8"',
     cell_error: 'The cell shows the error {{text}}',
     cell_unit: '"{{text}}" is not a known unit. Use piece, kg or litre',
     cell_yes_no: '"{{text}}" is neither yes nor no',
@@ -58,6 +59,7 @@ export const importRefusals = strings({
     row_needs_price: 'Yeni bir ürünün satış fiyatı olmalı',
     cell_code_damaged:
       'Excel bu kodu bozmuş ({{text}}). Sütunu metin olarak biçimlendirip kodu yeniden girin',
+    cell_garbled: '"{{text}}" içindeki harfler bozulmuş. Dosyayı Excel\'de "CSV UTF-8" olarak kaydedin',
     cell_error: 'Hücrede {{text}} hatası var',
     cell_unit: '"{{text}}" bilinen bir birim değil. Adet, kg veya litre yazın',
     cell_yes_no: '"{{text}}" yerine evet ya da hayır yazın',
