@@ -11,19 +11,20 @@ const PING_EVERY_MS = 30_000;
 const NUDGE_GAP_MS = 50;
 
 /**
- * A till opens the socket, sends `{ token, storeId }`, and from then on hears "changed". A nudge carries no
- * data: the till fetches the changes, and that request is checked like any other.
+ * A till opens the socket, sends `{ token, storeId }`, and from then on hears "changed". With `everyStore` it
+ * hears of all its user's stores. A nudge carries no data: the till fetches the changes, and that request is
+ * checked like any other.
  */
 export async function serveNudges(api: FastifyInstance, services: Services): Promise<void> {
-  const storeOf = new Map<WebSocket, string>();
+  const storesOf = new Map<WebSocket, string[]>();
   const resting = new Map<string, { again: boolean }>();
 
   function nudge(topic: string): void {
     const rest = resting.get(topic);
     if (rest) rest.again = true;
-    if (rest || storeOf.size === 0) return;
-    for (const [socket, storeId] of storeOf)
-      if (topic === EVERY_STORE || topic === storeId) socket.send('changed');
+    if (rest || storesOf.size === 0) return;
+    for (const [socket, storeIds] of storesOf)
+      if (topic === EVERY_STORE || storeIds.includes(topic)) socket.send('changed');
     resting.set(topic, { again: false });
     setTimeout(() => {
       const again = resting.get(topic)?.again;
@@ -33,25 +34,26 @@ export async function serveNudges(api: FastifyInstance, services: Services): Pro
   }
 
   async function admit(socket: WebSocket, greeting: string): Promise<void> {
-    const { token, storeId } = JSON.parse(greeting);
-    requireStore(await authenticate(services, token), storeId);
+    const { token, storeId, everyStore } = JSON.parse(greeting);
+    const actor = await authenticate(services, token);
+    requireStore(actor, storeId);
     if (socket.readyState !== socket.OPEN) return;
-    storeOf.set(socket, storeId);
+    storesOf.set(socket, everyStore ? actor.allowedStoreIds : [storeId]);
     socket.send('changed');
   }
 
   // Pings keep proxies from dropping a quiet socket, and make a dead one fail.
-  const pings = setInterval(() => storeOf.forEach((_, socket) => socket.ping()), PING_EVERY_MS);
+  const pings = setInterval(() => storesOf.forEach((_, socket) => socket.ping()), PING_EVERY_MS);
   api.addHook('onClose', async () => clearInterval(pings));
   services.database.onChange(nudge);
 
   await api.register(websocket, { options: { maxPayload: 4096 } });
   api.get(LIVE_PATH, { websocket: true }, (socket) => {
-    const deadline = setTimeout(() => storeOf.has(socket) || socket.terminate(), GREETING_DEADLINE_MS);
+    const deadline = setTimeout(() => storesOf.has(socket) || socket.terminate(), GREETING_DEADLINE_MS);
     socket.once('message', (greeting) => admit(socket, String(greeting)).catch(() => socket.close()));
     socket.on('close', () => {
       clearTimeout(deadline);
-      storeOf.delete(socket);
+      storesOf.delete(socket);
     });
   });
 }

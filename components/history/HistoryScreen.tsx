@@ -10,6 +10,7 @@ import { id } from '@/domain/contract/fields';
 import type { HistoryFilter } from '@/domain/contract/history';
 import { LIMITS } from '@/domain/limits';
 import { RECORD_TYPES } from '@/domain/records';
+import { useOtherStores } from '@/hooks/useOtherStores';
 import { useServerData, useServerList } from '@/hooks/useServerData';
 import { useStrings } from '@/hooks/useStrings';
 import { useWaitingRecords } from '@/hooks/useWaitingRecords';
@@ -110,6 +111,7 @@ export function HistoryScreen(): ReactElement {
         type: RECORD_TYPES.find((type) => type === params.type),
       };
   const stored = useServerList(['history', filter], (cursor) => fetchHistory({ ...filter, cursor }));
+  useOtherStores(filter.storeId);
   const waiting = useWaitingRecords(filter, stored.data);
 
   return (

@@ -44,6 +44,7 @@ export function followStore(
   storeId: string,
   state: StoreApi<ReplicaState>,
   unsynced: Unsynced,
+  hearsEveryStore: () => boolean,
 ): Follower {
   const { platform, client, queue } = parts;
   const snapshots = createSnapshots(platform, storeId, () => ({
@@ -145,7 +146,7 @@ export function followStore(
     try {
       await fetchChanges();
       const token = await parts.accessToken();
-      if (token && !stopped) nudges.connect(token);
+      if (token && !stopped) nudges.connect(token, hearsEveryStore());
     } catch (failure) {
       if (stopped) return;
       if (isRefused(failure) && failure.code.startsWith('store_')) return parts.onStoreLost();

@@ -13,6 +13,8 @@ export interface Replica {
   /** Switches to a store, or to none. */
   follow(storeId: string | undefined): void;
   pull(): Promise<void>;
+  /** Until the result is called, a change in any of the user's stores moves the cursor at once. */
+  hearEveryStore(): () => void;
   acknowledge(item: QueueItem): void;
   levelOf(productId: string): Milli;
   /** How much of the product this till has sold that the server's level does not include yet. */
@@ -26,6 +28,7 @@ export function createReplica(parts: FollowerParts): Replica {
   const state = createStore<ReplicaState>(() => emptyReplica());
   let unsynced = new Unsynced(undefined);
   let follower: Follower | undefined;
+  let everyStoreListeners = 0;
 
   function recount(): void {
     if (!unsynced.reconcile(parts.queue.state.getState().waiting)) return;
@@ -44,9 +47,16 @@ export function createReplica(parts: FollowerParts): Replica {
       follower?.stop();
       unsynced = new Unsynced(storeId);
       state.setState(emptyReplica(storeId));
-      follower = storeId ? followStore(parts, storeId, state, unsynced) : undefined;
+      follower = storeId
+        ? followStore(parts, storeId, state, unsynced, () => everyStoreListeners > 0)
+        : undefined;
     },
     pull: async () => follower?.pull(),
+    hearEveryStore() {
+      everyStoreListeners += 1;
+      void follower?.pull();
+      return () => void (everyStoreListeners -= 1);
+    },
     acknowledge(item) {
       if (!follower) return;
       unsynced.acknowledge(item);
