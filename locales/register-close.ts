@@ -19,6 +19,14 @@ export const registerCloseStrings = strings({
     offline: 'Closing needs the server. Check the connection',
     cart: 'Finish or clear the cart before closing',
     parked: 'Finish or discard the parked carts before closing',
+    otherCarts_one:
+      'This device holds {{count}} unfinished cart of another user or store. Have it finished, or discard it',
+    otherCarts_other:
+      'This device holds {{count}} unfinished carts of other users or stores. Have them finished, or discard them',
+    discard: 'Discard',
+    discardQuestion_one: 'Discard {{count}} unfinished cart?',
+    discardQuestion_other: 'Discard {{count}} unfinished carts?',
+    discardHint: 'No sale or stock level changes. To keep a cart, its owner signs in here and finishes it',
     waiting_one: '{{count}} item on this device must be sent before closing',
     waiting_other: '{{count}} items on this device must be sent before closing',
     unsettled_one: '{{count}} refused item of {{amount}} is unsettled, and is not in expected cash',
@@ -46,6 +54,15 @@ export const registerCloseStrings = strings({
     offline: 'Kapanış için sunucu gerekir. Bağlantıyı kontrol edin',
     cart: 'Kapatmadan önce sepeti tamamlayın veya boşaltın',
     parked: 'Kapatmadan önce bekletilen sepetleri tamamlayın veya silin',
+    otherCarts_one:
+      'Bu cihazda başka bir kullanıcıya veya mağazaya ait {{count}} açık sepet var. Tamamlatın veya silin',
+    otherCarts_other:
+      'Bu cihazda başka kullanıcılara veya mağazalara ait {{count}} açık sepet var. Tamamlatın veya silin',
+    discard: 'Sil',
+    discardQuestion_one: '{{count}} açık sepet silinsin mi?',
+    discardQuestion_other: '{{count}} açık sepet silinsin mi?',
+    discardHint:
+      'Hiçbir satış veya stok değişmez. Sepet gerekliyse sahibi bu cihazda oturum açıp tamamlamalı',
     waiting_one: 'Kapatmadan önce bu cihazdaki {{count}} kayıt gönderilmeli',
     waiting_other: 'Kapatmadan önce bu cihazdaki {{count}} kayıt gönderilmeli',
     unsettled_one: '{{amount}} tutarında {{count}} reddedilen kayıt çözülmedi; beklenen nakde dahil değil',

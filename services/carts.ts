@@ -18,7 +18,7 @@ export interface ParkedCart {
 }
 
 /** A stored format: later versions must go on reading it. */
-interface SavedCarts {
+export interface SavedCarts {
   cart: Cart;
   /** Names these very goods: it is renewed when they change, so two different sales can never share one. */
   clientRef: string;

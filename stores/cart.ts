@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { recordSale } from '@/repositories/sales';
 import { createCarts, type CartsState } from '@/services/carts';
 import { till } from '@/services/device';
+import { cartsKey } from '@/services/other-carts';
 import { onLeavingApp } from '@/services/page';
 import { watchOtherTabs } from '@/services/storage/other-tabs';
 import type { Account } from '@/services/account';
@@ -20,7 +21,7 @@ export const carts = createCarts({
 });
 
 function openFor({ user, storeId }: Account): void {
-  void carts.open(user && storeId ? `cart.${user.id}.${storeId}` : undefined);
+  void carts.open(user && storeId ? cartsKey(user.id, storeId) : undefined);
 }
 
 openFor(till.account.getState());

@@ -115,11 +115,12 @@ export function CloseRegisterForm({ session, refresh }: Props): ReactElement {
   );
   return (
     <Screen title={t('title')} back="/" footer={footer}>
-      {obstacles.map(({ message, route }) => (
+      {obstacles.map(({ message, route, action }) => (
         <Notice
           key={message}
           kind="error"
           message={message}
+          action={action}
           onPress={route ? () => visit(route) : undefined}
         />
       ))}
