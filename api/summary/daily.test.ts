@@ -84,6 +84,10 @@ describe('the day', () => {
     shop.advance(7 * DAY - HOUR);
     const compared = async () => (await summaryOf(shop, '2026-03-16')).weekBefore;
     expect(await compared()).toEqual({ date: MONDAY, netSales: '25.00', soFar: true });
+    const until = iso(shop.clock() - 7 * DAY);
+    expect(await recordsBehind(shop.admin, { figure: 'netSales', date: MONDAY, until })).toMatchObject([
+      { amount: '25.00' },
+    ]);
     shop.advance(DAY);
     expect(await compared()).toEqual({ date: MONDAY, netSales: '50.00', soFar: false });
   });

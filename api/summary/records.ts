@@ -37,7 +37,8 @@ async function scopeOf(db: Db, actor: Actor, query: FigureQuery): Promise<Scope>
       ? day.span
       : hoursOfDay(query.date, timeZone).find(({ start }) => start === query.hour);
   if (!span) throw new Refusal('time_invalid', {}, { field: 'hour' });
-  return { ...day, span, ownerId: query.cashierId ?? day.ownerId };
+  const end = Math.min(span.end, (query.until ?? Infinity) + 1);
+  return { ...day, span: { ...span, end }, ownerId: query.cashierId ?? day.ownerId };
 }
 
 async function presentRecords(db: Db, parts: Part[]): Promise<FigureRecord[]> {

@@ -3,19 +3,21 @@ import { joinWords } from '@/components/history/record-words';
 import { FigureCard } from '@/components/ui/FigureCard';
 import { Grid } from '@/components/ui/Grid';
 import { Hero } from '@/components/ui/Hero';
+import { Touchable } from '@/components/ui/Touchable';
 import type { DailySummary } from '@/domain/contract/summary';
 import { sessionsOpenedOn, verdictOf } from '@/domain/summary/drawer-sections';
 import { changeOnWeekBefore } from '@/domain/summary/sections';
 import { useLayout } from '@/theme';
+import type { CellAddress } from './RecordsSheet';
 import { useWording } from './useWording';
 
-export function Headline({
-  summary,
-  onOpen,
-}: {
+interface Props {
   summary: DailySummary;
-  onOpen: (line: string) => void;
-}): ReactElement {
+  onOpen: (cell: CellAddress) => void;
+  onOpenCash: () => void;
+}
+
+export function Headline({ summary, onOpen, onOpenCash }: Props): ReactElement {
   const words = useWording();
   const { t, format } = words;
   const { phone } = useLayout();
@@ -23,9 +25,14 @@ export function Headline({
   const netSales = format.money(summary.netSales);
   const change = changeOnWeekBefore(summary, words);
   const returned = t('returnsCounted', { count: returns.count });
+  const opener = (section: string, line: string) => () => onOpen({ section, line, column: 0 });
   if (phone) {
     const lead = joinWords(t('netSales'), t('salesCounted', { count: salesCount }), returned);
-    return <Hero lead={lead} figure={netSales} caption={change} testID="net-sales" />;
+    return (
+      <Touchable onPress={opener('sales', 'netSales')}>
+        <Hero lead={lead} figure={netSales} caption={change} testID="net-sales" />
+      </Touchable>
+    );
   }
   return (
     <Grid min={130} maxColumns={4}>
@@ -33,7 +40,7 @@ export function Headline({
         icon="wallet-outline"
         value={netSales}
         label={joinWords(t('netSales'), change)}
-        onPress={() => onOpen('netSales')}
+        onPress={opener('sales', 'netSales')}
         testID="net-sales"
       />
       <FigureCard
@@ -41,7 +48,7 @@ export function Headline({
         accent="violet"
         value={format.count(salesCount)}
         label={t('average', { amount: format.money(summary.averageBasket) })}
-        onPress={() => onOpen('grossSales')}
+        onPress={opener('sales', 'salesCount')}
         testID="sales-count"
       />
       <FigureCard
@@ -49,6 +56,8 @@ export function Headline({
         accent="amber"
         value={format.money(returns.total)}
         label={returned}
+        onPress={opener('headline', 'refunds')}
+        testID="returns-total"
       />
       {sessionsOpenedOn(summary, format.timeZone).length > 0 && (
         <FigureCard
@@ -56,6 +65,7 @@ export function Headline({
           accent={verdictOf(difference, words).mood}
           value={difference === null ? format.money(summary.expectedCash) : format.signedMoney(difference)}
           label={t(difference === null ? 'expectedCash' : 'cashDifference')}
+          onPress={onOpenCash}
           testID="day-cash"
         />
       )}

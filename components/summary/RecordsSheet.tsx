@@ -10,7 +10,7 @@ import { StaleMarker } from '@/components/ui/StaleMarker';
 import { VirtualList } from '@/components/ui/VirtualList';
 import type { FigureQuery, FigureRecord } from '@/domain/contract/summary';
 import { SAFE_CATEGORY } from '@/domain/drawer';
-import { cellText, type Section } from '@/domain/summary/section';
+import { cellText, totalBehind, type Section } from '@/domain/summary/section';
 import { useServerList } from '@/hooks/useServerData';
 import { useStrings } from '@/hooks/useStrings';
 import { historyStrings } from '@/locales/history';
@@ -92,21 +92,29 @@ export function RecordsSheet({ sections, address, onClose }: Props): ReactElemen
   const section = sections.find(({ key }) => key === address?.section);
   const line = section?.lines.find(({ key }) => key === address?.line);
   const cell = address && line?.cells[address.column];
-  if (!address || !section || !line || !cell?.records) return null;
+  const behind = totalBehind(cell);
+  if (!address || !section || !line || !cell || !behind?.records) return null;
+  const column = line.cells.length > 1 && section.columns?.[address.column];
   const total = (
-    <Column grow>
-      <FactRow strong label={common('total')} value={cellText(cell, format)} testID="figure-total" />
+    <Column grow gap="none">
+      <FactRow
+        strong
+        label={cell.basis?.label ?? common('total')}
+        value={cellText(behind, format)}
+        testID="figure-total"
+      />
+      {cell.basis && <FactRow label={column || line.label} value={cellText(cell, format)} />}
     </Column>
   );
   return (
     <Sheet
       title={line.label}
-      hint={joinWords(section.title, line.cells.length > 1 && section.columns?.[address.column])}
+      hint={joinWords(section.title, column)}
       scroll={false}
       footer={total}
       onClose={onClose}
     >
-      <RecordList query={cell.records} negated={cell.negated} onLeave={onClose} />
+      <RecordList query={behind.records} negated={behind.negated} onLeave={onClose} />
     </Sheet>
   );
 }

@@ -11,7 +11,7 @@ import { METHOD_LOOK } from '@/components/ui/meanings';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { cellText, isZero, type Line, type Section } from '@/domain/summary/section';
+import { cellText, isZero, totalBehind, type Line, type Section } from '@/domain/summary/section';
 import { space, TARGET } from '@/theme';
 import type { CellAddress } from './RecordsSheet';
 import { useWording } from './useWording';
@@ -28,7 +28,7 @@ const amountOf = ({ cells: [cell] }: Line): number =>
   typeof cell?.value === 'object' && 'money' in cell.value ? cell.value.money : 0;
 
 /** A table where the columns fit, and otherwise each further column on a line of its own. */
-function Lines({ section, onOpen }: Props): ReactElement {
+export function Lines({ section, onOpen }: Props): ReactElement {
   const { t, format } = useWording();
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
@@ -41,7 +41,7 @@ function Lines({ section, onOpen }: Props): ReactElement {
     columns.length > 0 && widths.reduce((sum, one) => sum + one + space.sm, LEAST_LABEL_WIDTH) <= width;
   const idOf = (line: Line, column: number) => `${section.key}-${line.key}${column > 0 ? `-${column}` : ''}`;
   const opener = (line: Line, column: number) =>
-    line.cells[column]?.records && (() => onOpen({ section: section.key, line: line.key, column }));
+    totalBehind(line.cells[column]) && (() => onOpen({ section: section.key, line: line.key, column }));
 
   const stacked = (line: Line) =>
     line.cells.map((cell, column) => {
@@ -170,7 +170,12 @@ export function HoursCard({ section, onOpen }: Props): ReactElement {
   return (
     <Card testID="summary-hours">
       <SectionTitle title={section.title} trailing={toggle} />
-      <BarChart label={section.title} points={points} formatValue={format.money} />
+      <BarChart
+        label={section.title}
+        points={points}
+        formatValue={format.money}
+        onOpen={(index) => onOpen({ section: section.key, line: section.lines[index]!.key, column: 0 })}
+      />
       {listed && <Lines section={section} onOpen={onOpen} />}
     </Card>
   );

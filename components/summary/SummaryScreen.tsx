@@ -1,18 +1,15 @@
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
-import { useMemo, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
-import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Flex';
-import { Grid } from '@/components/ui/Grid';
 import { Notice } from '@/components/ui/Notice';
-import { Empty, LoadFailure, Loading } from '@/components/ui/Placeholders';
+import { LoadFailure, Loading } from '@/components/ui/Placeholders';
+import { Select } from '@/components/ui/Select';
 import { StaleMarker } from '@/components/ui/StaleMarker';
 import * as field from '@/domain/contract/fields';
-import type { DailySummary } from '@/domain/contract/summary';
-import { dayOf } from '@/domain/day';
-import type { Section } from '@/domain/summary/section';
-import { sectionsOf } from '@/domain/summary/sections';
+import { dayOf, type Day } from '@/domain/day';
+import { useOtherStores } from '@/hooks/useOtherStores';
 import { useServerData } from '@/hooks/useServerData';
 import { fetchDailySummary } from '@/repositories/summary';
 import { till } from '@/services/device';
@@ -22,45 +19,10 @@ import { useOpenRegister, useReplica } from '@/stores/replica';
 import { useLayout } from '@/theme';
 import { DayStepper } from './DayStepper';
 import { ExportChips } from './ExportChips';
-import { Headline } from './Headline';
-import { RecordsSheet, type CellAddress } from './RecordsSheet';
-import { HoursCard, SectionCard } from './SectionCard';
+import { Figures } from './Figures';
 import { useWording } from './useWording';
 
-function Figures({ summary }: { summary: DailySummary }): ReactElement {
-  const words = useWording();
-  const [opened, setOpened] = useState<CellAddress>();
-  const sections = useMemo(() => sectionsOf(summary, words), [summary, words]);
-  const hours = sections.find(({ key }) => key === 'hours');
-  const split = hours ? sections.indexOf(hours) : sections.length;
-  const cards = (some: Section[]) => (
-    <Grid min={340} maxColumns={2}>
-      {some.map((section) => (
-        <SectionCard key={section.key} section={section} onOpen={setOpened} />
-      ))}
-    </Grid>
-  );
-  return (
-    <>
-      {summary.salesCount === 0 ? (
-        <Card>
-          <Empty
-            compact={sections.length > 0}
-            icon="stats-chart-outline"
-            title={words.common('noSales')}
-            message={words.t('noSalesHint')}
-          />
-        </Card>
-      ) : (
-        <Headline summary={summary} onOpen={(line) => setOpened({ section: 'sales', line, column: 0 })} />
-      )}
-      {cards(sections.slice(0, split))}
-      {hours && <HoursCard section={hours} onOpen={setOpened} />}
-      {hours && cards(sections.slice(split + 1))}
-      <RecordsSheet sections={sections} address={opened} onClose={() => setOpened(undefined)} />
-    </>
-  );
-}
+const ALL = 'all';
 
 export function SummaryScreen(): ReactElement {
   const { t, common, format } = useWording();
@@ -72,15 +34,17 @@ export function SummaryScreen(): ReactElement {
   const today = useReplica(() => dayOf(till.now(), format.timeZone));
   const date = field.day.safeParse(params.date).data ?? today;
   const stores = settings?.stores ?? [];
-  const allStores = params.stores === 'all';
-  const storeId = allStores ? undefined : ownStoreId;
+  const allStores = params.storeId === ALL;
+  const storeId = allStores ? undefined : (field.id.safeParse(params.storeId).data ?? ownStoreId);
+  const elsewhere = storeId !== ownStoreId;
+  useOtherStores(storeId);
   const place = allStores ? common('allStores') : (stores.find(({ id }) => id === storeId)?.name ?? '');
   const waiting = useQueue(
     (queue) => queue.waiting.filter((item) => allStores || item.storeId === storeId).length,
   );
   const focused = useIsFocused();
   const { data, error, staleSince, refresh } = useServerData(
-    ['daily-summary', date, storeId ?? 'all'],
+    ['daily-summary', date, storeId ?? ALL],
     () => fetchDailySummary(date, storeId),
     {
       enabled: focused,
@@ -88,20 +52,19 @@ export function SummaryScreen(): ReactElement {
   );
 
   const exports = data && <ExportChips summary={data} place={place} />;
-  const stepper = (
-    <DayStepper
-      day={date}
-      today={today}
-      onChange={(day) => router.setParams({ date: day === today ? undefined : day })}
-    />
-  );
+  const showDay = (day: Day) => router.setParams({ date: day === today ? undefined : day });
+  // A shop that closes after midnight lands here, and wants the evening before.
+  const eveningBefore = data?.sessions
+    .map(({ openedAt }) => dayOf(openedAt, format.timeZone))
+    .find((day) => day < date);
+  const mayClose = register && (allStores || !elsewhere);
   return (
     <Screen
       title={common('section.summary')}
-      subtitle={allStores ? place : undefined}
+      subtitle={elsewhere ? place : undefined}
       actions={
         <>
-          {stepper}
+          <DayStepper day={date} today={today} onChange={showDay} />
           {wide && exports}
         </>
       }
@@ -109,16 +72,21 @@ export function SummaryScreen(): ReactElement {
     >
       {staleSince ? <StaleMarker since={staleSince} onRetry={refresh} /> : null}
       {waiting > 0 && <Notice kind="warning" message={t('waiting', { count: waiting })} />}
-      {(!wide || stores.length > 1 || register) && (
+      {(!wide || stores.length > 1 || mayClose) && (
         <Row wrap>
           {stores.length > 1 && (
-            <Chip
-              label={common('allStores')}
-              selected={allStores}
-              onPress={() => router.setParams({ stores: allStores ? undefined : 'all' })}
+            <Select
+              chip
+              label={common('store')}
+              options={[
+                { value: ALL, label: common('allStores') },
+                ...stores.map(({ id, name }) => ({ value: id, label: name })),
+              ]}
+              value={storeId ?? ALL}
+              onChange={(chosen) => router.setParams({ storeId: chosen === ownStoreId ? undefined : chosen })}
             />
           )}
-          {register && (
+          {mayClose && (
             <Chip
               icon="lock-closed-outline"
               label={t('closeRegister')}
@@ -129,6 +97,13 @@ export function SummaryScreen(): ReactElement {
         </Row>
       )}
       {data?.ownOnly && <Notice message={t('ownOnly')} />}
+      {eveningBefore && (
+        <Notice
+          icon="moon-outline"
+          message={t('carriedOver', { day: format.day(eveningBefore, 'short') })}
+          onPress={() => showDay(eveningBefore)}
+        />
+      )}
       {data ? (
         <Figures key={date + storeId} summary={data} />
       ) : error ? (

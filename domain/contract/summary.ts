@@ -134,6 +134,8 @@ const figureQuery = z.object({
   drawers: field.flag.optional(),
   /** The start of one of the day's hours. */
   hour: field.instant.optional(),
+  /** Only the day up to this moment. */
+  until: field.instant.optional(),
   cashierId: field.id.optional(),
   method: z.enum(METHODS).optional(),
   category: field.name.optional(),

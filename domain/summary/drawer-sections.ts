@@ -94,7 +94,7 @@ export function sessionSection(
   };
 }
 
-function dayCashSection(summary: DailySummary, words: Wording): Section {
+export function dayCashSection(summary: DailySummary, words: Wording): Section {
   const { date, storeId, addedBetweenSessions: added, removedBetweenSessions: removed } = summary;
   return {
     key: 'dayCash',

@@ -14,6 +14,8 @@ export interface Cell {
   /** The records behind it. With `negated`, the cell shows their sum as money going out. */
   records?: FigureQuery;
   negated?: boolean;
+  /** A count, an average or a rounded share has no records of its own, and opens those of this total. */
+  basis?: { label: string; cell: Cell };
 }
 
 export type Mood = 'green' | 'amber' | 'red' | 'blue';
@@ -55,6 +57,10 @@ export const outgoingCell = (money: Minor, records: FigureQuery): Cell => ({
   ...moneyCell(0 - money, records),
   negated: true,
 });
+
+/** The total whose records a cell opens, if it opens any. */
+export const totalBehind = (cell: Cell | undefined): Cell | undefined =>
+  cell?.basis?.cell ?? (cell?.records && cell);
 
 export function isZero({ value }: Cell): boolean {
   return (typeof value === 'number' ? value : 'money' in value ? value.money : value.quantity) === 0;

@@ -1,4 +1,5 @@
 import type { DailySummary, Figure, FigureQuery, Takings } from '@/domain/contract/summary';
+import { weekBefore as sameTimeAWeekBefore } from '@/domain/day';
 import { scale } from '@/domain/fixed-point';
 import type { Minor } from '@/domain/money';
 import { METHODS, MONEY_METHODS } from '@/domain/payments';
@@ -28,14 +29,15 @@ export function changeOnWeekBefore(
 }
 
 function salesSection(context: Context): Section {
-  const { summary, t, of, line } = context;
+  const { summary, t, format, of, line } = context;
   const { returns, voids, weekBefore, costOfGoods, grossProfit } = summary;
   const counted = (count: number): Partial<Line> => (count > 0 ? { hint: t('records', { count }) } : {});
+  const basis = { label: t('grossSales'), cell: moneyCell(summary.grossSales, of('sales')) };
   const lines = [
-    line('salesCount', { value: summary.salesCount }),
-    line('averageBasket', moneyCell(summary.averageBasket)),
+    line('salesCount', { value: summary.salesCount, basis }),
+    line('averageBasket', { ...moneyCell(summary.averageBasket), basis }),
     line('discounts', moneyCell(summary.discounts, of('discounts')), { hint: t('discountsHint') }),
-    line('grossSales', moneyCell(summary.grossSales, of('sales'))),
+    line('grossSales', basis.cell),
     line(
       'returns',
       outgoingCell(returns.total - voids.total, of('returns')),
@@ -51,10 +53,12 @@ function salesSection(context: Context): Section {
     );
   }
   const hint = changeOnWeekBefore(summary, context);
-  if (hint)
-    lines.push(
-      line(weekBefore.soFar ? 'weekBeforeSoFar' : 'weekBefore', moneyCell(weekBefore.netSales), { hint }),
-    );
+  if (hint) {
+    const { date, netSales, soFar } = weekBefore;
+    const until = soFar ? sameTimeAWeekBefore(summary.computedAt, format.timeZone) : undefined;
+    const cell = moneyCell(netSales, of('netSales', { date, until }));
+    lines.push(line(soFar ? 'weekBeforeSoFar' : 'weekBefore', cell, { hint }));
+  }
   return { key: 'sales', title: t('sales'), lines };
 }
 
@@ -99,6 +103,10 @@ function hoursSection({ summary: { hours }, t, format, of }: Context): Section {
 }
 
 function goodsSections({ summary, t, common, format, of }: Context): Section[] {
+  const netSalesWith = (value: Cell['value'], total: Minor, filter: Filter): Cell[] => {
+    const cell = moneyCell(total, of('netSales', filter));
+    return [cell, { value, basis: { label: t('netSales'), cell } }];
+  };
   return [
     {
       key: 'topProducts',
@@ -107,7 +115,7 @@ function goodsSections({ summary, t, common, format, of }: Context): Section[] {
       lines: summary.topProducts.map(({ id, name, total, quantity, unit }) => ({
         key: id,
         label: name,
-        cells: [moneyCell(total, of('netSales', { productId: id })), { value: { quantity, unit } }],
+        cells: netSalesWith({ quantity, unit }, total, { productId: id }),
       })),
     },
     {
@@ -117,7 +125,7 @@ function goodsSections({ summary, t, common, format, of }: Context): Section[] {
       lines: summary.vatRates.map(({ rate, total, vat }) => ({
         key: String(rate),
         label: format.percent(rate),
-        cells: [moneyCell(total, of('netSales', { vatRate: rate })), moneyCell(vat)],
+        cells: netSalesWith({ money: vat }, total, { vatRate: rate }),
       })),
     },
   ];

@@ -66,3 +66,107 @@ test('the replayed retail day shows on screen, in print and in the CSV', async (
   await page.getByRole('button', { name: 'Previous day' }).click();
   await expect(page.getByText('No sales in this period')).toBeVisible();
 });
+
+const dialog = (page) => page.getByRole('dialog');
+async function expectRecords(page, amounts, total) {
+  await expect(page.getByTestId('figure-record')).toHaveText(amounts.map((amount) => new RegExp(amount)));
+  await expect(page.getByTestId('figure-total')).toHaveText(total);
+  await dialog(page).getByRole('button', { name: 'Close' }).click();
+}
+
+test('the headline cards, the hour bars and the figures worked out from totals open their records', async ({
+  page,
+  shop,
+  visit,
+}) => {
+  shop.setTime('2026-03-10T06:10:00Z');
+  const milk = await shop.addProduct({ salePrice: '60.00', vatRate: 20 });
+  const session = await shop.openRegister('200.00');
+  const first = await shop.sell(session, [[milk, '2']]);
+  shop.setTime('2026-03-10T08:10:00Z');
+  const second = await shop.sell(session, [[milk, '3']]);
+  await shop.admin.post(`/sales/${first.id}/void`, { clientRef: randomUUID() });
+  shop.advance(1000);
+  const lines = [{ lineId: second.lines[0].id, quantity: '1' }];
+  await shop.admin.post(`/sales/${second.id}/return`, { clientRef: randomUUID(), lines });
+  await visit('/summary');
+
+  await page.getByTestId('returns-total').click();
+  await expectRecords(page, ['Return.*60.00', 'Void.*120.00'], '₺180.00');
+
+  await page.getByTestId('day-cash').click();
+  await expect(page.getByTestId('headlineCash-expected')).toHaveText('₺320.00');
+  await dialog(page).getByRole('button', { name: 'Cash sales' }).click();
+  await expectRecords(page, ['180.00', '120.00'], '+₺300.00');
+
+  await page.getByRole('slider', { name: 'Sales by hour' }).click({ position: { x: 20, y: 100 } });
+  await expect(dialog(page)).toContainText('09:00–10:00');
+  await expectRecords(page, ['120.00'], '₺120.00');
+
+  await page.getByTestId('vatRates-20-1').click();
+  await expect(dialog(page)).toContainText(/Net sales\s*₺120.00\s*VAT\s*₺20.00/);
+});
+
+test('another store, and all stores together, follow sales at once', async ({ page, shop, visit }) => {
+  shop.setTime('2026-03-10T12:00:00Z');
+  const milk = await shop.addProduct();
+  const there = await shop.openRegister('0.00', shop.admin, (await shop.addStore()).id);
+  await shop.sell(await shop.openRegister(), [[milk]]);
+  await visit('/summary');
+  const net = page.getByTestId('net-sales');
+  await expect(net).toHaveText('₺25.00');
+  const show = async (place) => {
+    await page.getByRole('button', { name: /^Store: / }).click();
+    await page.getByRole('radio', { name: place }).click();
+  };
+
+  // The poll comes only every 30 s, which is longer than these wait.
+  await show('All stores');
+  for (const total of ['₺50.00', '₺75.00']) {
+    await shop.sell(there, [[milk]]);
+    await expect(net).toHaveText(total);
+  }
+  await show('Store B');
+  await expect(net).toHaveText('₺50.00');
+  await shop.sell(there, [[milk, '4']]);
+  await expect(net).toHaveText('₺150.00');
+});
+
+test('a close after midnight leads back to the evening before', async ({ page, shop, visit }) => {
+  shop.setTime('2026-03-10T20:50:00Z');
+  await shop.sell(await shop.openRegister('200.00'), [[await shop.addProduct()]]);
+  shop.setTime('2026-03-10T21:10:00Z');
+  await visit('/register/close');
+  await countAndClose(page, '225');
+  await expect(page.getByText('No sales in this period')).toBeVisible();
+  await page.getByRole('button', { name: /The register was open from/ }).click();
+  await expect(page.getByTestId('net-sales')).toHaveText('₺25.00');
+});
+
+test("a close waits for every cart on the device, and shows nothing of another user's", async ({
+  page,
+  shop,
+  visit,
+}) => {
+  await shop.addProduct({ barcodes: ['8690000000012'] });
+  await shop.openRegister();
+  await visit('/sale', { as: await shop.addStaff('cashier') });
+  for (const parkAfter of [true, false]) {
+    await page.getByTestId('scan-input').fill('8690000000012');
+    await page.keyboard.press('Enter');
+    await expect(page.getByTestId('cart-line')).toHaveCount(1);
+    if (parkAfter) await page.keyboard.press('F7');
+  }
+  await page.goto('/register/close');
+  await expect(page.getByText('Finish or clear the cart')).toBeVisible();
+  await expect(page.getByText('Finish or discard the parked carts')).toBeVisible();
+
+  await visit('/register/close', { as: await shop.addStaff('cashier') });
+  await expect(page.getByText('This device holds 2 unfinished carts')).toBeVisible();
+  await expect(page.getByTestId('close-register')).toBeDisabled();
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await expect(page.locator('body')).not.toContainText(/Milk|25\.00/);
+  await page.getByTestId('confirm').getByRole('button', { name: 'Discard' }).click();
+  await countAndClose(page, '0');
+  await expect(page).toHaveURL(/\/summary/);
+});

@@ -1,8 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { makeStyles, radius, space, useTheme } from '@/theme';
+import { Touchable } from '@/components/ui/Touchable';
+import { makeStyles, radius, space, TARGET, useTheme } from '@/theme';
 
 export interface ChartPoint {
   /** Short, for the axis. */
@@ -16,6 +18,8 @@ export interface ChartProps {
   label: string;
   points: readonly ChartPoint[];
   formatValue: (value: number) => string;
+  /** A tap on a point or on the readout. Dragging only moves the readout. */
+  onOpen?: (index: number) => void;
   height?: number;
   testID?: string;
 }
@@ -29,6 +33,7 @@ export interface Plot {
 }
 
 const INSET = 8;
+const TAP_SLOP = 8;
 const AXIS_CHARACTER_WIDTH = 7;
 const KEY_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1 };
 
@@ -37,6 +42,7 @@ export function ChartFrame({
   label,
   points,
   formatValue,
+  onOpen,
   height = 150,
   testID,
   initial,
@@ -46,6 +52,7 @@ export function ChartFrame({
   const { color } = useTheme();
   const [width, setWidth] = useState(0);
   const [picked, setPicked] = useState<number>();
+  const touchedAt = useRef({ pageX: 0, pageY: 0 });
   const chosen = picked !== undefined && picked < points.length ? picked : initial;
   const point = points[chosen];
   if (!point) return null;
@@ -56,25 +63,44 @@ export function ChartFrame({
   const x = (index: number) => (index + 0.5) * slot;
   const y = (value: number) => height - INSET - ((value - low) / (high - low || 1)) * (height - 2 * INSET);
 
-  const pick = (index: number) => setPicked(Math.max(0, Math.min(points.length - 1, index)));
+  const nearest = (index: number) => Math.max(0, Math.min(points.length - 1, index));
+  const pick = (index: number) => setPicked(nearest(index));
   const pickAt = (offset: number) => pick(Math.floor(offset / slot));
   const touch = ({ nativeEvent }: GestureResponderEvent) => pickAt(nativeEvent.locationX);
+  const press = (event: GestureResponderEvent) => {
+    touchedAt.current = { pageX: event.nativeEvent.pageX, pageY: event.nativeEvent.pageY };
+    touch(event);
+  };
+  const release = ({ nativeEvent: { pageX, pageY, locationX } }: GestureResponderEvent) => {
+    const moved = Math.hypot(pageX - touchedAt.current.pageX, pageY - touchedAt.current.pageY);
+    if (moved <= TAP_SLOP) onOpen?.(nearest(Math.floor(locationX / slot)));
+  };
   const arrowKeys = { onKeyDown: ({ key }: { key: string }) => pick(chosen + (KEY_STEPS[key] ?? 0)) };
 
   const labelWidth =
     points.reduce((most, { label }) => Math.max(most, label.length), 0) * AXIS_CHARACTER_WIDTH + space.md;
   const labelEvery = Math.ceil(labelWidth / slot);
   const title = point.title ?? point.label;
+  const readout = (
+    <>
+      <Text variant="label" tone="muted" style={styles.title}>
+        {title}
+      </Text>
+      <Text variant="strong" numeric>
+        {formatValue(point.value)}
+      </Text>
+    </>
+  );
   return (
     <View style={styles.chart} testID={testID}>
-      <View style={styles.readout}>
-        <Text variant="label" tone="muted" style={styles.title}>
-          {title}
-        </Text>
-        <Text variant="strong" numeric>
-          {formatValue(point.value)}
-        </Text>
-      </View>
+      {onOpen ? (
+        <Touchable onPress={() => onOpen(chosen)} style={styles.readout}>
+          {readout}
+          <Icon name="chevron-forward" size={14} color={color.muted} />
+        </Touchable>
+      ) : (
+        <View style={styles.readout}>{readout}</View>
+      )}
       <View
         accessible
         role="slider"
@@ -91,7 +117,8 @@ export function ChartFrame({
         {...arrowKeys}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         onStartShouldSetResponder={() => true}
-        onResponderGrant={touch}
+        onResponderGrant={press}
+        onResponderRelease={release}
         onResponderMove={touch}
         onPointerMove={({ nativeEvent }) => pickAt(nativeEvent.offsetX)}
         style={[styles.plot, { height: height + space.lg }]}
@@ -132,7 +159,7 @@ export function ChartFrame({
 const useStyles = makeStyles(({ color }) => ({
   chart: { gap: space.sm },
   readout: {
-    minHeight: 40,
+    minHeight: TARGET,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
