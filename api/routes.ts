@@ -10,6 +10,7 @@ import type { Route } from './http/route';
 import { productImportRoutes } from './product-import/routes';
 import { productRoutes } from './products/routes';
 import { registerRoutes } from './registers/routes';
+import { reportRoutes } from './reports/routes';
 import { saleRoutes } from './sales/routes';
 import { staffRoutes } from './staff/routes';
 import { stockRoutes } from './stock/routes';
@@ -30,6 +31,7 @@ export const ROUTES: Route[] = [
   ...productImportRoutes,
   ...productRoutes,
   ...registerRoutes,
+  ...reportRoutes,
   ...saleRoutes,
   ...staffRoutes,
   ...stockRoutes,

@@ -14,4 +14,5 @@ export const LIMITS = {
   importRows: 200_000,
   importBytes: 25 * 1024 * 1024,
   labelsPerJob: 5_000,
+  reportYears: 20,
 } as const;

@@ -3,16 +3,17 @@ import { loadBusiness } from '@/api/business/business';
 import type { Db, Tables } from '@/api/db/tables';
 import type { DailySummary } from '@/domain/contract/summary';
 import { dayOf, hoursOfDay, shiftDay, spanOfDays, weekBefore, type Day, type Instant } from '@/domain/day';
-import { scale, sum, sumOf } from '@/domain/fixed-point';
+import { sum, sumOf } from '@/domain/fixed-point';
 import type { Minor } from '@/domain/money';
 import { METHODS, paidBy, type Method } from '@/domain/payments';
 import { can } from '@/domain/permissions';
 import { kindOfEntry, type EntryKind } from '@/domain/records';
+import { averageBasketOf } from '@/domain/summary/basket';
 import { goodsFigures } from './goods';
 import { tallyOf } from './parts';
 import { drawerFigures } from './sessions';
 import { dayScope, entriesIn, paymentsIn, summed, type Scope } from './sources';
-import { netSalesOf, takingsOf } from './takings';
+import { addUp, netSalesOf, takingsOf } from './takings';
 
 type EntryFigures = Pick<
   DailySummary,
@@ -74,7 +75,7 @@ export async function dailySummaryOf(
   const { date } = query;
   const scope = dayScope(actor, query, timeZone);
   const { returns, ...takings } = await takingsOf(db, scope, hoursOfDay(date, timeZone));
-  const { salesCount, grossSales, netSales, voids } = takings;
+  const { netSales, voids } = takings;
   const { costOfGoods, ...goods } = await goodsFigures(db, scope);
   const { cash, card, transfer } = await byMethod(db, scope, 'collection');
   const late = await tallyOf(db, scope, { figure: 'late' });
@@ -87,13 +88,9 @@ export async function dailySummaryOf(
     ...takings,
     ...goods,
     ...(can(actor.role, 'viewCosts') && { costOfGoods, grossProfit: netSales - costOfGoods }),
-    averageBasket: salesCount === 0 ? 0 : scale(grossSales, 1, salesCount),
+    averageBasket: averageBasketOf(takings),
     salesByMethod: await byMethod(db, scope, 'sale'),
-    returns: {
-      count: returns.count + voids.count,
-      total: returns.total + voids.total,
-      byMethod: await byMethod(db, scope, 'refund'),
-    },
+    returns: { ...addUp([returns, voids]), byMethod: await byMethod(db, scope, 'refund') },
     weekBefore: await weekBeforeOf(db, scope, { day: date, now, timeZone }),
     collections: sum([cash, card, transfer]),
     collectionsByMethod: { cash, card, transfer },

@@ -8,16 +8,36 @@ import { sumOf } from '@/domain/fixed-point';
 import type { Minor } from '@/domain/money';
 import { counted, refundsIn, salesIn, summed, type Scope } from './sources';
 
-type Group = Tally & { storeId: string; cashierId: string };
-type SalesGroup = Group & { halfHour: number; discounts: Minor };
-type RefundGroup = Group & { kind: 'void' | 'return' };
+type SalesSums = Tally & { discounts: Minor };
+type RefundSums = Tally & { kind: 'void' | 'return' };
+type RefundGroup = RefundSums & { storeId: string; cashierId: string };
 type Totals = Omit<Takings, 'id' | 'name'>;
 
-function addUp(groups: Tally[]): Tally {
+/** Select these from `salesIn`, grouped in any way. They are read from the index alone. */
+export const SALES_SUMS = [
+  counted.as('count'),
+  summed('total').as('total'),
+  summed('discountTotal').as('discounts'),
+] as const;
+
+export function refundGroupsIn(db: Db, scope: Scope): Promise<RefundGroup[]> {
+  return refundsIn(db, scope)
+    .select([
+      'refunds.storeId',
+      'cashierId',
+      'kind',
+      counted.as('count'),
+      summed('refunds.total').as('total'),
+    ])
+    .groupBy(['refunds.storeId', 'cashierId', 'kind'])
+    .execute();
+}
+
+export function addUp(groups: Tally[]): Tally {
   return { count: sumOf(groups, (group) => group.count), total: sumOf(groups, (group) => group.total) };
 }
 
-function totalsOf(sales: SalesGroup[], refunds: RefundGroup[]): Totals {
+export function totalsOf(sales: SalesSums[], refunds: RefundSums[]): Totals {
   const sold = addUp(sales);
   return {
     salesCount: sold.count,
@@ -29,7 +49,25 @@ function totalsOf(sales: SalesGroup[], refunds: RefundGroup[]): Totals {
   };
 }
 
-/** The day's sales and refunds: in all, and by hour, cashier and store. The sales are read from their index alone. */
+/** The totals of each store or cashier, highest net sales first. */
+export async function splitTakings<Key extends 'storeId' | 'cashierId'>(
+  db: Db,
+  key: Key,
+  sales: (SalesSums & Record<Key, string>)[],
+  refunds: RefundGroup[],
+): Promise<Takings[]> {
+  const idOf = (group: Record<Key, string>): string => group[key];
+  const ids = [...new Set([...sales.map(idOf), ...refunds.map(idOf)])].sort();
+  const nameOf = await namesIn(db, key === 'storeId' ? 'stores' : 'staff', ids);
+  return ids
+    .map((id) => {
+      const isTheirs = (group: Record<Key, string>): boolean => idOf(group) === id;
+      return { id, name: nameOf(id) ?? '', ...totalsOf(sales.filter(isTheirs), refunds.filter(isTheirs)) };
+    })
+    .sort((a, b) => b.netSales - a.netSales);
+}
+
+/** The day's sales and refunds: in all, and by hour, cashier and store. */
 export async function takingsOf(
   db: Db,
   scope: Scope,
@@ -38,33 +76,12 @@ export async function takingsOf(
   const { start } = scope.span;
   const halfHour = sql<number>`("createdAt" - cast(${start} as bigint)) / ${sql.lit(HALF_HOUR)}`;
   const sales = await salesIn(db, scope)
-    .select(['storeId', 'cashierId', halfHour.as('halfHour'), counted.as('count')])
-    .select([summed('total').as('total'), summed('discountTotal').as('discounts')])
+    .select(['storeId', 'cashierId', halfHour.as('halfHour'), ...SALES_SUMS])
     .groupBy(['storeId', 'cashierId', 'halfHour'])
     .execute();
-  const refunds = await refundsIn(db, scope)
-    .select([
-      'refunds.storeId',
-      'cashierId',
-      'kind',
-      counted.as('count'),
-      summed('refunds.total').as('total'),
-    ])
-    .groupBy(['refunds.storeId', 'cashierId', 'kind'])
-    .execute();
+  const refunds = await refundGroupsIn(db, scope);
 
-  async function splitBy(key: 'storeId' | 'cashierId', table: 'stores' | 'staff'): Promise<Takings[]> {
-    const ids = [...new Set([...sales, ...refunds].map((group) => group[key]))].sort();
-    const nameOf = await namesIn(db, table, ids);
-    return ids
-      .map((id) => {
-        const isTheirs = (group: Group): boolean => group[key] === id;
-        return { id, name: nameOf(id) ?? '', ...totalsOf(sales.filter(isTheirs), refunds.filter(isTheirs)) };
-      })
-      .sort((a, b) => b.netSales - a.netSales);
-  }
-
-  const soldIn = (hour: Span): SalesGroup[] =>
+  const soldIn = (hour: Span): Tally[] =>
     sales.filter((group) => {
       const at = start + group.halfHour * HALF_HOUR;
       return at >= hour.start && at < hour.end;
@@ -72,8 +89,8 @@ export async function takingsOf(
   return {
     ...totalsOf(sales, refunds),
     hours: hours.map((hour) => ({ ...hour, ...addUp(soldIn(hour)) })),
-    cashiers: await splitBy('cashierId', 'staff'),
-    stores: await splitBy('storeId', 'stores'),
+    cashiers: await splitTakings(db, 'cashierId', sales, refunds),
+    stores: await splitTakings(db, 'storeId', sales, refunds),
   };
 }
 

@@ -11,7 +11,7 @@ const byMethod = z.record(z.enum(METHODS), field.money);
 const byCategory = z.array(z.object({ category: z.string(), total: field.money }));
 
 /** A refund counts against whoever made the sale, and in the store where it was made. */
-const takings = z.object({
+export const takings = z.object({
   id: z.string(),
   name: z.string(),
   salesCount: z.number(),

@@ -5,6 +5,7 @@ import { inputRefusals } from './input';
 import { moneyRefusals } from './money';
 import { productRefusals } from './products';
 import { registerRefusals } from './registers';
+import { reportRefusals } from './reports';
 import { requestRefusals } from './requests';
 import { saleRefusals } from './sales';
 import { stockRefusals } from './stock';
@@ -16,6 +17,7 @@ const tables = [
   moneyRefusals,
   productRefusals,
   registerRefusals,
+  reportRefusals,
   requestRefusals,
   saleRefusals,
   stockRefusals,

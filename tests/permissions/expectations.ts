@@ -155,6 +155,11 @@ export const EXPECTATIONS = {
   'GET /reports/daily/records': staff(({ storeId, sessionId }) => ({
     query: { storeId, sessionId, date, figure: 'sales' },
   })),
+  'GET /reports/sales-by-day': managers(period),
+  'GET /reports/top-products': managers(period),
+  'GET /reports/stock-value': managers(period),
+  'GET /reports/registers': managers(period),
+  'GET /reports/staff': managers(period),
 
   'GET /sync/changes': staff(inStore),
   'GET /sync/catalogue': staff(inStore),
