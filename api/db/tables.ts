@@ -88,6 +88,12 @@ export interface Tables {
   barcodes: { key: string; productId: string };
   /** A null price means that the price was asked at the till. */
   formerPrices: { productId: string; price: Minor | null; replacedAt: Instant };
+  /** What a sale line copies from a product, as it was until `replacedAt`. */
+  formerProducts: Pick<Tables['products'], 'name' | 'unit' | 'costPrice' | 'vatRate'> & {
+    productId: string;
+    replacedAt: Instant;
+    version: Version;
+  };
   stockLevels: {
     storeId: string;
     productId: string;

@@ -9,6 +9,8 @@ import { productSearchText } from '@/domain/search';
 export type ProductRecord = Tables['products'];
 export type Editable = Required<ProductFields>;
 
+export const COPIED_BY_SALES = ['name', 'unit', 'costPrice', 'vatRate'] as const;
+
 export const PRODUCT_DEFAULTS = {
   costPrice: 0,
   vatRate: 0,

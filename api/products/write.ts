@@ -1,8 +1,9 @@
 import { audit, type AuditEvent } from '@/api/audit/record';
 import { EVERY_STORE, type Tx } from '@/api/db/database';
 import { insertRows, statement } from '@/api/db/statement';
+import type { Tables } from '@/api/db/tables';
 import { barcodeKey } from '@/domain/barcodes';
-import { editableOf, type ProductRecord } from './record';
+import { COPIED_BY_SALES, editableOf, type ProductRecord } from './record';
 
 export interface ProductChange {
   /** Absent for a new product. */
@@ -16,6 +17,13 @@ const overwrite = statement((db, { id, ...row }: ProductRecord) =>
   db.updateTable('products').set(row).where('id', '=', id),
 );
 const freeCodes = statement((db, id: string) => db.deleteFrom('barcodes').where('productId', '=', id));
+
+/** A sale that is still on its way keeps the name, unit, cost and VAT rate of its moment. */
+function formerOf(tx: Tx, { before, after }: ProductChange): Tables['formerProducts'][] {
+  if (!before || COPIED_BY_SALES.every((column) => before[column] === after[column])) return [];
+  const { id: productId, name, unit, costPrice, vatRate } = before;
+  return [{ productId, name, unit, costPrice, vatRate, replacedAt: tx.now, version: tx.version }];
+}
 
 function auditEventOf({ before, after }: ProductChange): AuditEvent {
   const { id: entityId, name: label, salePrice, state } = after;
@@ -44,6 +52,11 @@ export async function writeProducts(tx: Tx, userId: string, changes: ProductChan
     .flatMap(({ after }) =>
       editableOf(after).barcodes.map((code) => ({ key: barcodeKey(code), productId: after.id })),
     );
+  await insertRows(
+    tx.db,
+    'formerProducts',
+    changes.flatMap((change) => formerOf(tx, change)),
+  );
   await insertRows(tx.db, 'products', added);
   await insertRows(tx.db, 'barcodes', codes);
   await audit(tx, userId, ...changes.map(auditEventOf));

@@ -77,6 +77,29 @@ describe('POST /sales', () => {
     expect((await attempt([[milk]])).error.code).toBe('price_not_allowed');
   });
 
+  it('keeps the name, unit, cost and VAT rate of its moment, however late it arrives', async () => {
+    const first = { name: 'Olives', unit: 'kg', costPrice: '10.00', vatRate: 1 };
+    const { shop, milk: olives, session, rows } = await openShop(first);
+    const moments = [];
+    for (const change of [
+      { costPrice: '12.00', vatRate: 10 },
+      { name: 'Olives, jar', unit: 'piece' },
+      { criticalLevel: '2' },
+    ]) {
+      moments.push(new Date(shop.clock()).toISOString());
+      shop.advance(1000);
+      await shop.admin.put(`/products/${olives.id}`, change);
+    }
+    for (const [index, quantity] of ['0.500', '1.500', '2'].entries())
+      await shop.sell(session, [[olives, quantity]], { createdAt: moments[index] });
+
+    expect((await rows('saleLines')).sort((a, b) => a.quantity - b.quantity)).toMatchObject([
+      { nameSnapshot: 'Olives', unit: 'kg', cost: 500, vatRate: 1 },
+      { nameSnapshot: 'Olives', unit: 'kg', cost: 1800, vatRate: 10 },
+      { nameSnapshot: 'Olives, jar', unit: 'piece', cost: 2400, vatRate: 10 },
+    ]);
+  });
+
   it('takes any price for a product whose price is asked at the till', async () => {
     const { milk, attempt } = await openShop({ askPrice: true });
     expect((await attempt([[{ ...milk, salePrice: '7.77' }]])).data).toMatchObject({

@@ -83,7 +83,7 @@ async function storeSale(tx: Tx, id: string, input: SaleInput, cashierId: string
     sessionId: input.sessionId,
     at: input.createdAt,
   });
-  const priced = priceSale(await withProducts(tx, input.lines), input.cartDiscount);
+  const priced = priceSale(await withProducts(tx, input.lines, at), input.cartDiscount);
   let stalePrice = false;
   for (const { product, quantity, unitPrice } of priced.lines) {
     requireFitsUnit(quantity, product);

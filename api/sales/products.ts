@@ -1,28 +1,44 @@
 import type { Tx } from '@/api/db/database';
 import { batches, statement } from '@/api/db/statement';
 import type { Tables } from '@/api/db/tables';
-import { DAY } from '@/domain/day';
+import { COPIED_BY_SALES } from '@/api/products/record';
+import { DAY, type Instant } from '@/domain/day';
 import { moneyText, type Minor } from '@/domain/money';
 import { notFound, Refusal } from '@/domain/refusal';
 
 /** How long a till that has been offline may go on charging a former price. */
 const FORMER_PRICE_LIFE = 30 * DAY;
 
-const COLUMNS = ['id', 'name', 'unit', 'salePrice', 'costPrice', 'vatRate', 'askPrice', 'state'] as const;
+const COLUMNS = ['id', ...COPIED_BY_SALES, 'salePrice', 'askPrice', 'state', 'updatedAt'] as const;
 export type SoldProduct = Pick<Tables['products'], (typeof COLUMNS)[number]>;
 
 const selectProducts = statement((db, ids: string[]) =>
   db.selectFrom('products').select(COLUMNS).where('id', 'in', ids),
 );
 
-/** Pairs each line with its product, archived or not: the goods have already left the shop. */
+const selectFormer = statement((db, productId: string, at: Instant) =>
+  db
+    .selectFrom('formerProducts')
+    .select(COPIED_BY_SALES)
+    .where('productId', '=', productId)
+    .where('replacedAt', '>', at)
+    .orderBy('replacedAt')
+    .orderBy('version')
+    .limit(1),
+);
+
+/** Pairs each line with its product as it was at the sale, archived or not: the goods have already left the shop. */
 export async function withProducts<Line extends { productId: string }>(
   tx: Tx,
   lines: Line[],
+  at: Instant,
 ): Promise<(Line & { product: SoldProduct })[]> {
   const products = new Map<string, SoldProduct>();
   for (const ids of batches(lines.map((line) => line.productId))) {
-    for (const product of await selectProducts(tx.db, ids)) products.set(product.id, product);
+    for (const product of await selectProducts(tx.db, ids)) {
+      const [former] = product.updatedAt > at ? await selectFormer(tx.db, product.id, at) : [];
+      products.set(product.id, former ? { ...product, ...former } : product);
+    }
   }
   for (const { id, state } of products.values()) {
     if (state !== 'deleted') continue;

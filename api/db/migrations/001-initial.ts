@@ -55,6 +55,11 @@ const TABLES: Record<string, Table> = {
   },
   barcodes: { key: 'key', text: 'key productId', indexes: ['productId'], clustered: true },
   formerPrices: { text: 'productId', integers: 'price? replacedAt', indexes: ['productId replacedAt'] },
+  formerProducts: {
+    text: 'productId name unit',
+    integers: 'costPrice vatRate replacedAt version',
+    indexes: ['productId replacedAt version'],
+  },
   stockLevels: {
     key: 'storeId productId',
     text: 'storeId productId',
