@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { useStore } from 'zustand';
+import { TAB_WITHIN_MS } from '@/domain/scan/keystrokes';
 import { keyboardScan } from '@/domain/scan/scan';
 import { announceScan, scanHub } from '@/services/scanner/hub';
 
@@ -20,6 +21,17 @@ function UnseenField(): ReactElement {
   const input = useRef<TextInput>(null);
   // Emptying the field after a scan would race with the next one's keys, so it is read on from here.
   const taken = useRef(0);
+  const changedAt = useRef(-Infinity);
+
+  function readOn(text: string): string[] {
+    const codes = text.slice(taken.current).split('\t');
+    taken.current = Math.max(taken.current, text.length);
+    return codes.filter((code) => code.trim());
+  }
+
+  function announce(codes: string[]): void {
+    for (const code of codes) announceScan(keyboardScan({ text: code }, 'scanner', performance.now()));
+  }
 
   useEffect(() => {
     const own = input.current!;
@@ -51,10 +63,18 @@ function UnseenField(): ReactElement {
       spellCheck={false}
       submitBehavior="submit"
       style={styles.unseen}
-      onSubmitEditing={({ nativeEvent: { text } }) => {
-        const code = text.slice(taken.current);
-        taken.current = text.length;
-        if (code.trim()) announceScan(keyboardScan({ text: code }, 'scanner', performance.now()));
+      onChangeText={(text) => {
+        changedAt.current = performance.now();
+        // A backspace may have eaten into what was read.
+        taken.current = Math.min(taken.current, text.length);
+        announce(readOn(text.slice(0, text.lastIndexOf('\t') + 1)));
+      }}
+      onSubmitEditing={({ nativeEvent: { text } }) => announce(readOn(text))}
+      onEndEditing={({ nativeEvent: { text } }) => {
+        const codes = readOn(text);
+        if (codes.length === 0 || performance.now() - changedAt.current > TAB_WITHIN_MS) return;
+        input.current?.focus();
+        announce(codes);
       }}
     />
   );

@@ -77,7 +77,36 @@ test('a hardware scanner is heard without the soft keyboard, once for CR+LF', ()
   expect(codesHeard()).toEqual([MILK, 'Mini-12.5']);
 });
 
-test('a scan into an amount leaves it and does not submit, while typing does', () => {
+test('a Tab ends a code, whether it arrives as text or only moves the focus', () => {
+  const clock = jest.spyOn(performance, 'now').mockReturnValue(0);
+  render(
+    <Listening>
+      <ScanCatcher />
+    </Listening>,
+  );
+  const catcher = screen.getByTestId('scan-catcher', { includeHiddenElements: true });
+  let text = '';
+  const type = (keys) => act(() => catcher.props.onChangeText((text += keys)));
+  const loseFocus = () => act(() => catcher.props.onEndEditing({ nativeEvent: { text } }));
+  type(`${MILK}\tA-1\tB`);
+  type('-2');
+  loseFocus();
+  // A stray key, and much later a tap on another field.
+  type('x');
+  clock.mockReturnValue(5000);
+  loseFocus();
+  type('C-3\t');
+  clock.mockRestore();
+  expect(codesHeard()).toEqual([MILK, 'A-1', 'B-2', 'C-3']);
+});
+
+test.each([
+  ['Enter', (field) => fireEvent(field(), 'submitEditing')],
+  ['CR+LF', (field) => [1, 2].forEach(() => fireEvent(field(), 'submitEditing'))],
+  ['a typed Tab', (field) => fireEvent.changeText(field(), `${field().props.value}\t`)],
+  ['a Tab that moves the focus', (field) => fireEvent(field(), 'endEditing')],
+])('a scan ending in %s leaves an amount and does not submit, while typing does', (_, end) => {
+  const clock = jest.spyOn(performance, 'now').mockReturnValue(0);
   const submitted = jest.fn();
   function Cash() {
     const [amount, setAmount] = useState(5000);
@@ -96,16 +125,16 @@ test('a scan into an amount leaves it and does not submit, while typing does', (
     </Listening>,
   );
   const cash = () => screen.getByLabelText('Cash');
-  const enter = (keys) => {
-    for (const key of keys) fireEvent.changeText(cash(), cash().props.value + key);
-    fireEvent(cash(), 'submitEditing');
-  };
-  enter(MILK);
+  const type = (keys) => [...keys].forEach((key) => fireEvent.changeText(cash(), cash().props.value + key));
+  type(MILK);
+  end(cash);
   expect(codesHeard()).toEqual([MILK]);
   expect(cash().props.value).toBe('50.00');
   expect(submitted).not.toHaveBeenCalled();
 
   fireEvent.changeText(cash(), '');
-  enter('100');
+  type('100');
+  fireEvent(cash(), 'submitEditing');
+  clock.mockRestore();
   expect(submitted).toHaveBeenCalledWith(10_000);
 });

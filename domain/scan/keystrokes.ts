@@ -19,6 +19,9 @@ const STEADY_WITHIN_MS = 12;
 /** The least that a person takes to reach for the scanner. */
 const PAUSE_MS = 250;
 
+/** A phone hides a Tab key, and only moves the focus. Losing it this soon after a key is taken for one. */
+export const TAB_WITHIN_MS = PAUSE_MS;
+
 /** Too likely as a sum to be taken for an unknown code: 20, 1250, 58.99. */
 const EVERYDAY_SUM = /^([1-9]\d{0,2}0?|\d{1,6}[.,]\d{1,3})$/;
 /** Nobody types these as a sum: eight digits that are not round, a leading zero, or a long run with a letter. */
