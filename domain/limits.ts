@@ -3,6 +3,7 @@ export const LIMITS = {
   noteLength: 500,
   barcodeLength: 256,
   barcodesPerProduct: 50,
+  salesInBatch: 50,
   saleLines: 2_000,
   paymentLines: 20,
   sheetLines: 2_000,

@@ -1,6 +1,7 @@
 import { useInfiniteQuery, useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { Page } from '@/domain/contract/endpoint';
+import { till } from '@/services/device';
 import { isRefused } from '@/services/http/failure';
 import { useAccount } from '@/stores/account';
 import { useOnline } from '@/stores/replica';
@@ -10,7 +11,7 @@ import { serverCache } from '@/stores/server-cache';
 export interface ServerData<Data> {
   data: Data | undefined;
   error: Error | null;
-  /** Device time of the copy shown, when it could not be refreshed. */
+  /** The time of the copy shown, when it could not be refreshed. */
   staleSince: number | undefined;
   refresh(): Promise<unknown>;
 }
@@ -30,7 +31,9 @@ function useShownData<Data>({ data, error, dataUpdatedAt, refetch }: Result<Data
   // After a refusal the old copy may be something that this user can no longer see.
   const shown = isRefused(error) ? undefined : data;
   const stale = shown !== undefined && (Boolean(error) || !online);
-  return { data: shown, error, staleSince: stale ? dataUpdatedAt : undefined, refresh: () => refetch() };
+  // The cache goes by the device's clock, which may be wrong.
+  const staleSince = stale ? dataUpdatedAt + till.clockOffset() : undefined;
+  return { data: shown, error, staleSince, refresh: () => refetch() };
 }
 
 function useReadSettings(key: QueryKey, { enabled, live }: ReadOptions) {

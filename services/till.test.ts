@@ -46,6 +46,31 @@ it("follows another till's sale and a new price without being asked", async () =
   expect(till.replica.levelOf(milk.id)).toBe(7000);
 });
 
+it("lists each user's own stores, though they share the till's copy", async () => {
+  const { shop, platform, till } = await shopWithTill();
+  await shop.addStore('Harbour');
+  const cashier = await shop.addStaff('cashier');
+  await till.replica.pull();
+  async function storesShownTo({ user }) {
+    const { cursor } = till.replica.state.getState();
+    await vi.waitFor(() => expect([...platform.bulk.entries.values()].join()).toContain(cursor), 10_000);
+    await till.signOut();
+    const shown = new Set();
+    const stop = till.replica.state.subscribe(
+      ({ settings }) => settings && shown.add(settings.stores.map(({ name }) => name).join()),
+    );
+    await till.signIn(
+      await till.client.call(authApi.login, { body: { email: user.email, password: PASSWORD } }),
+    );
+    await till.chooseStore(shop.storeId);
+    await till.replica.pull();
+    stop();
+    return [...shown];
+  }
+  expect(await storesShownTo(cashier)).toEqual(['Store A']);
+  expect(await storesShownTo(shop.admin)).toEqual(['Store A', 'Store A,Harbour']);
+});
+
 it('counts a sale once while its reply is lost, also after a restart with no network', async () => {
   const { milk, network, platform, till, startTill, sellOne } = await shopWithTill();
   const shown = new Set();

@@ -37,6 +37,8 @@ export interface Till {
   attention: Attention;
   replica: Replica;
   now(): Instant;
+  /** What to add to a time that was read from the device's own clock. */
+  clockOffset(): number;
   newId(): string;
   nextReceiptNo(): Promise<string>;
   /** Describes a write by the signed-in user in the chosen store, ready for the queue. */
@@ -65,9 +67,9 @@ export function createTill(platform: Platform): Till {
     for (const listener of listeners) listener(event);
   }
 
-  function onStored(item: QueueItem, reply: unknown): void {
-    replica.acknowledge(item);
-    emit({ type: 'stored', item, reply });
+  function onStored(stored: QueueItem[], reply?: unknown): void {
+    replica.acknowledge(stored);
+    for (const item of stored) emit({ type: 'stored', item, reply });
   }
 
   /** A user who has signed out keeps a credential only while their items wait. */
@@ -110,13 +112,16 @@ export function createTill(platform: Platform): Till {
   const attention = createAttention({
     client,
     items,
-    currentUser,
+    currentUserId: userId,
+    openSessionIn: (storeId) =>
+      storeId === account.state.getState().storeId ? replica.openRegister()?.id : undefined,
     onResent(item, reply) {
-      onStored(item, reply);
+      onStored([item], reply);
       emit({ type: 'wrote' });
     },
   });
   const queue = createQueue(platform, client, items, {
+    isOnline: () => transport.connection.getState().online,
     onStored,
     onRefused(item) {
       void attention.review();
@@ -128,13 +133,17 @@ export function createTill(platform: Platform): Till {
     client,
     queue,
     now: clock.now,
+    userId,
     accessToken: async () => (await keyring.get(userId() ?? ''))?.accessToken,
     beforeReload: () => fetchTillNumber(platform, client),
     onFetched,
     onStoreLost: () => void account.set(currentUser(), undefined),
   });
 
-  account.state.subscribe(({ storeId }) => replica.follow(storeId));
+  account.state.subscribe(({ user, storeId }, before) => {
+    if (user?.id !== before.user?.id) replica.follow(undefined);
+    replica.follow(storeId);
+  });
   transport.connection.subscribe(({ online }) => void (online && queue.drain()));
   queue.state.subscribe(({ waiting }, before) => {
     if (waiting.length >= before.waiting.length) return;
@@ -149,6 +158,7 @@ export function createTill(platform: Platform): Till {
     attention,
     replica,
     now: clock.now,
+    clockOffset: clock.offset,
     newId: platform.newId,
     nextReceiptNo: () => nextReceiptNo(platform),
 

@@ -29,6 +29,13 @@ export async function chooseServerAddress(serverAddress: string): Promise<void> 
   await AsyncStorage.setItem(ADDRESS_KEY, serverAddress);
 }
 
+/** For state that must not outlive its user or its store. */
+export function onUserOrStoreChange(listener: () => void): void {
+  till.account.subscribe(({ user, storeId }, before) => {
+    if (user?.id !== before.user?.id || storeId !== before.storeId) listener();
+  });
+}
+
 export function useServerAddress(): string {
   return useStore(deviceSettings, (settings) => settings.serverAddress);
 }

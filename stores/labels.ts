@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { LabelPaperId } from '@/domain/labels/papers';
+import { onUserOrStoreChange } from './account';
 
 export interface LabelPick {
   productId: string;
@@ -23,6 +24,8 @@ export const useLabelJob = create<LabelJob>()(
     partialize: ({ paperId }) => ({ paperId }),
   }),
 );
+
+onUserOrStoreChange(() => useLabelJob.setState({ picks: [] }));
 
 const pickOf = (productId: string): LabelPick | undefined =>
   useLabelJob.getState().picks.find((pick) => pick.productId === productId);

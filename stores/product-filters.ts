@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { onUserOrStoreChange } from './account';
 
 interface ProductFilters {
   query: string;
@@ -17,3 +18,5 @@ export const useProductFilters = create<ProductFilters>(() => ({
 export function clearProductFilters(): void {
   useProductFilters.setState(useProductFilters.getInitialState());
 }
+
+onUserOrStoreChange(clearProductFilters);

@@ -4,7 +4,7 @@ import type { StockAlert } from '@/domain/checkout';
 import type { Method } from '@/domain/payments';
 import type { Milli } from '@/domain/quantity';
 import type { Scan } from '@/domain/scan/scan';
-import { till } from '@/services/device';
+import { onUserOrStoreChange } from './account';
 import { carts, useCarts } from './cart';
 
 /** A product that waits for its weight or its price. */
@@ -49,10 +49,7 @@ export const useSelling = create<Selling>(() => ({
   alerts: [],
 }));
 
-till.account.subscribe(({ user, storeId }, before) => {
-  if (user?.id !== before.user?.id || storeId !== before.storeId)
-    useSelling.setState(useSelling.getInitialState());
-});
+onUserOrStoreChange(() => useSelling.setState(useSelling.getInitialState()));
 
 export function currentStep(): Step {
   const { receipt, clientRef } = carts.state.getState();

@@ -5,7 +5,7 @@ import type { Db, Tables } from '@/api/db/tables';
 import { findOpenSession } from '@/api/registers/placement';
 import { listStores } from '@/api/stores/list';
 import type { Page } from '@/domain/contract/endpoint';
-import type { Changes, ProductRow, ShopSettings } from '@/domain/contract/sync';
+import { readerOf, type Changes, type ProductRow, type ShopSettings } from '@/domain/contract/sync';
 import { LIMITS } from '@/domain/limits';
 import { conflict } from '@/domain/refusal';
 
@@ -105,12 +105,13 @@ export async function changesAfter(db: Db, actor: Actor, storeId: string, cursor
   const reset = !known || products.length > PAGE_SIZE || levels.length > PAGE_SIZE;
   if (reset) [products, levels] = [[], []];
   const after = reset ? -1 : version;
-  const settings = state.settingsVersion > after ? await shopSettings(db, actor) : null;
+  const settingsMoved = state.settingsVersion > after || readerOf(cursor) !== actor.id;
+  const settings = settingsMoved ? await shopSettings(db, actor) : null;
   if (settings && !settings.stores.some(({ id, active }) => active && id === storeId))
     throw conflict('store_inactive');
 
   return {
-    cursor: `${state.epoch}:${state.version}`,
+    cursor: `${state.epoch}:${state.version}:${actor.id}`,
     reset,
     user: actor,
     register: (await findOpenSession(db, storeId)) ?? null,

@@ -39,6 +39,9 @@ export function ItemFacts({ item }: { item: QueueItem }): ReactElement {
           value={format.money(amountFor(line.quantity, line.unitPrice) - (line.lineDiscount ?? 0))}
         />
       ))}
+      {sale?.cartDiscount ? (
+        <FactRow label={t('cartDiscount')} value={format.money(-sale.cartDiscount)} />
+      ) : null}
       <FactRow strong label={common('total')} value={format.money(item.amount)} />
       {method && <FactRow label={common('paymentMethod')} value={common(`method.${method}`)} />}
       {sale?.payments.map((payment, index) => (

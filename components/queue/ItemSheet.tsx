@@ -14,7 +14,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { useStrings } from '@/hooks/useStrings';
 import { commonStrings } from '@/locales/common';
 import { queueStrings } from '@/locales/queue';
-import { resendItem } from '@/repositories/queue';
 import { till } from '@/services/device';
 import { changeableAmount, paidInsteadBy } from '@/services/queue/contents';
 import type { QueueItem } from '@/services/queue/item';
@@ -46,7 +45,7 @@ export function ItemSheet({ item, detailed, onClose }: Props): ReactElement {
     setBusy(true);
     try {
       if (step === 'discard') await till.attention.discard(item, reason);
-      else await resendItem(item, step === 'payment' ? paidInsteadBy(item, method) : undefined);
+      else await till.attention.resend(item, step === 'payment' ? paidInsteadBy(item, method) : undefined);
       toast.success(t(step === 'discard' ? 'discarded' : 'settled'));
       onClose();
     } catch (error) {

@@ -90,4 +90,18 @@ export const salesApi = {
     body: saleInput,
     reply: sale,
   }),
+  createMany: endpoint({
+    method: 'POST',
+    path: '/sales/batch',
+    summary: "Record a till's backlog of sales in order: all of them, or none if one is refused",
+    access: 'sell',
+    body: z.object({
+      sales: z
+        .array(saleInput)
+        .min(1)
+        .max(LIMITS.salesInBatch)
+        .refine((sales) => sales.flatMap(({ lines }) => lines).length <= LIMITS.saleLines, 'sale_too_long'),
+    }),
+    reply: z.object({ saleIds: z.array(z.string()) }),
+  }),
 };

@@ -71,6 +71,9 @@ export const TILL_HEADER = 'x-till-id';
 export const CLOCK_HEADER = 'x-server-time';
 export const LIVE_PATH = '/live';
 
+/** A cursor is `epoch:version:reader`. The reader is the user who fetched it, as the stores listed differ by user. */
+export const readerOf = (cursor: string | undefined): string | undefined => cursor?.split(':')[2];
+
 export const syncApi = {
   changes: endpoint({
     method: 'GET',

@@ -66,6 +66,36 @@ describe('a refused item', () => {
     ]);
   });
 
+  it('leaves the till under another cashier too, once it is settled', async () => {
+    const { backend, till, refused, signInAs } = await withRefusedCreditSale();
+    await till.signOut();
+    await signInAs(await backend.addStaff('cashier'));
+    await till.attention.review();
+    await backend.admin.post(`/refused-items/${refused.ref}/discard`, { reason: 'Goods came back' });
+    await till.attention.review();
+    expect(stateOf(till).needsAttention).toEqual([]);
+  });
+
+  it('can be sent or discarded though a restore lost its register session and its maker', async () => {
+    const { backend, till, session, items, milkLine, storedSales } = await standInTill({ role: 'manager' });
+    for (const pieces of [1, 2]) {
+      const item = items.sale(milkLine(pieces));
+      await till.queue.add({
+        ...item,
+        makerId: till.newId(),
+        body: { ...item.body, sessionId: till.newId() },
+      });
+    }
+    await till.queue.drain();
+    const [first, second] = stateOf(till).waiting;
+    await till.attention.resend(first);
+    await till.attention.discard(second, 'Rung up twice');
+    expect(await storedSales()).toMatchObject([
+      { total: '25.00', sessionId: session.id, cashierId: backend.credentials.user.id },
+    ]);
+    expect(stateOf(till)).toEqual({ waiting: [], needsAttention: [], stalled: false });
+  });
+
   it('cannot name a route other than that of its kind', async () => {
     const { backend, unsettled } = await withRefusedCreditSale();
     const [item] = await unsettled();

@@ -1,6 +1,4 @@
 import { refusedItemsApi } from '@/domain/contract/refused-items';
-import type { StaffUser } from '@/domain/contract/staff';
-import { can } from '@/domain/permissions';
 import type { Client } from '@/services/http/client';
 import { isRefused } from '@/services/http/failure';
 import { fromWire, toWire } from '@/services/http/wire';
@@ -19,21 +17,51 @@ export interface Attention {
 interface AttentionParts {
   client: Client;
   items: QueueItems;
-  currentUser(): StaffUser | undefined;
+  currentUserId(): string | undefined;
+  openSessionIn(storeId: string): string | undefined;
   onResent(item: QueueItem, reply: unknown): void;
 }
 
-export function createAttention({ client, items, currentUser, onResent }: AttentionParts): Attention {
+export function createAttention({ client, items, currentUserId, ...parts }: AttentionParts): Attention {
   let reviewing: Promise<void> | undefined;
 
-  async function report({ ref, makerId, refusal, ...item }: QueueItem): Promise<boolean> {
-    const user = currentUser();
-    const error = { errorCode: refusal?.code ?? '', errorMessage: refusal?.message ?? '' };
+  /**
+   * Makes a request for an item. If it names something that the server lost in a restore, it is made again:
+   * it joins the open register session, and is credited to the sender in place of an unknown maker.
+   */
+  async function mending<Reply>(
+    item: QueueItem,
+    request: (item: QueueItem) => Promise<Reply>,
+  ): Promise<Reply> {
+    try {
+      return await request(item);
+    } catch (error) {
+      const code = isRefused(error) && error.code;
+      const [sessionId, makerId] = [parts.openSessionIn(item.storeId), currentUserId()];
+      if (code === 'register_not_found' && sessionId && sessionId !== item.body.sessionId)
+        return mending({ ...item, body: { ...item.body, sessionId } }, request);
+      if (code === 'staff_not_found' && makerId && makerId !== item.makerId)
+        return mending({ ...item, makerId }, request);
+      throw error;
+    }
+  }
+
+  async function reportAs(senderId: string | undefined, item: QueueItem): Promise<boolean> {
+    const error = { errorCode: item.refusal?.code ?? '', errorMessage: item.refusal?.message ?? '' };
     const request = toWire(refusedItemsApi.report, {
-      body: { ...item, ...error, clientRef: ref, madeBy: makerId },
+      body: { ...item, ...error, clientRef: item.ref, madeBy: item.makerId },
     });
-    const senderId = user && can(user.role, 'settleQueue') ? user.id : makerId;
     return fromWire(refusedItemsApi.report, await client.sendAs(senderId, request)).settled;
+  }
+
+  const report = (item: QueueItem): Promise<boolean> =>
+    mending(item, (mended) => reportAs(currentUserId(), mended));
+
+  /** Anyone may learn whether an item is settled, but only its maker or a manager may first report it. */
+  function isSettled(item: QueueItem): Promise<boolean> {
+    return report(item)
+      .catch(() => item.makerId !== currentUserId() && reportAs(item.makerId, item))
+      .catch(() => false);
   }
 
   async function reviewAll(): Promise<void> {
@@ -43,19 +71,23 @@ export function createAttention({ client, items, currentUser, onResent }: Attent
     for (let item = unasked(); item; item = unasked()) {
       asked.add(item.ref);
       // It stays on this till whatever happens, and the next review asks again.
-      if (await report(item).catch(() => false)) await items.remove(item.ref);
+      if (await isSettled(item)) await items.remove([item]);
     }
+  }
+
+  async function post(item: QueueItem): Promise<void> {
+    const body = { ...item.body, clientRef: item.ref, madeBy: item.makerId };
+    const { data } = await client.sendAs(currentUserId(), { method: 'POST', path: item.path, body });
+    parts.onResent({ ...item, body }, data);
+    await items.remove([item]);
   }
 
   return {
     review: () => (reviewing ??= reviewAll().finally(() => (reviewing = undefined))),
 
     async resend(item, changes) {
-      const body = { ...item.body, ...changes, clientRef: item.ref, madeBy: item.makerId };
       try {
-        const { data } = await client.sendAs(currentUser()?.id, { method: 'POST', path: item.path, body });
-        onResent({ ...item, body }, data);
-        await items.remove(item.ref);
+        await mending({ ...item, body: { ...item.body, ...changes } }, post);
       } catch (error) {
         if (isRefused(error) && !item.refusal) {
           await items.setAside({ ...item, refusal: { code: error.code, message: error.message } });
@@ -67,7 +99,7 @@ export function createAttention({ client, items, currentUser, onResent }: Attent
     async discard(item, reason) {
       if (!(await report(item)))
         await client.call(refusedItemsApi.discard, { params: { id: item.ref }, body: { reason } });
-      await items.remove(item.ref);
+      await items.remove([item]);
     },
   };
 }

@@ -2,9 +2,8 @@ import type { QueueKind } from '@/domain/contract/refused-items';
 import type { Instant } from '@/domain/day';
 import type { Minor } from '@/domain/money';
 
-/** One write that the server has yet to take. This is a stored format: later versions must go on reading it. */
+/** One write that the server has yet to take. */
 export interface QueueItem {
-  format: 1;
   /** The write's clientRef. */
   ref: string;
   kind: QueueKind;
@@ -22,4 +21,4 @@ export interface QueueItem {
   refusal?: { code: string; message: string };
 }
 
-export type NewItem = Omit<QueueItem, 'format' | 'order'>;
+export type NewItem = Omit<QueueItem, 'order'>;

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { refuseUnsaved, type ListableStore } from '@/services/storage/types';
 import type { NewItem, QueueItem } from './item';
+import { packItem, unpackItem } from './stored';
 
 const KEY_PREFIX = 'queue.';
 
@@ -19,37 +20,33 @@ export interface QueueItems {
   /** Rejects with the cause if the device cannot save it. */
   keep(item: NewItem): Promise<void>;
   setAside(item: QueueItem): Promise<void>;
-  remove(ref: string): Promise<void>;
+  remove(items: readonly QueueItem[]): Promise<void>;
   /** Follows another tab's write, and returns the waiting item that it removed, if any. */
   follow(key: string, text: string | null): QueueItem | undefined;
 }
 
-/** What this version cannot read stays on the device untouched, and stops nothing else. */
-function readItem(text: string | null): QueueItem[] {
-  try {
-    const item: QueueItem | null = JSON.parse(text ?? 'null');
-    return item?.format === 1 ? [item] : [];
-  } catch {
-    return [];
-  }
-}
-
 export function createQueueItems(keyValue: ListableStore): QueueItems {
   const state = createStore<QueueState>(() => ({ waiting: [], needsAttention: [], stalled: false }));
-  const save = (item: QueueItem): Promise<void> =>
-    keyValue.setItem(KEY_PREFIX + item.ref, JSON.stringify(item));
+  const save = (item: QueueItem): Promise<void> => keyValue.setItem(KEY_PREFIX + item.ref, packItem(item));
+  const read = (key: string, text: string | null): QueueItem[] => {
+    const item = unpackItem(key.slice(KEY_PREFIX.length), text);
+    return item ? [item] : [];
+  };
 
-  /** Puts `added` in place of the item with this ref. */
-  function replace(ref: string | undefined, added: QueueItem[]): void {
-    const updated = (items: QueueItem[], refused: boolean): QueueItem[] =>
-      items
-        .filter((item) => item.ref !== ref)
-        .concat(added.filter((item) => Boolean(item.refusal) === refused))
-        .sort((a, b) => a.order - b.order);
-    state.setState(({ waiting, needsAttention }) => ({
-      waiting: updated(waiting, false),
-      needsAttention: updated(needsAttention, true),
-    }));
+  /** Puts `added` in place of the items with these refs. */
+  function replace(refs: readonly string[], added: QueueItem[]): void {
+    const gone = new Set(refs);
+    function updated(items: QueueItem[], refused: boolean): QueueItem[] {
+      const kept = items.filter((item) => !gone.has(item.ref));
+      const joining = added.filter((item) => Boolean(item.refusal) === refused);
+      if (joining.length > 0) return kept.concat(joining).sort((a, b) => a.order - b.order);
+      return kept.length < items.length ? kept : items;
+    }
+    state.setState((before) => {
+      const waiting = updated(before.waiting, false);
+      const stalled = waiting.length > 0 && before.stalled;
+      return { waiting, needsAttention: updated(before.needsAttention, true), stalled };
+    });
   }
 
   return {
@@ -58,8 +55,8 @@ export function createQueueItems(keyValue: ListableStore): QueueItems {
     async load() {
       const keys = (await keyValue.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
       replace(
-        undefined,
-        (await keyValue.multiGet(keys)).flatMap(([, text]) => readItem(text)),
+        [],
+        (await keyValue.multiGet(keys)).flatMap(([key, text]) => read(key, text)),
       );
     },
 
@@ -67,30 +64,30 @@ export function createQueueItems(keyValue: ListableStore): QueueItems {
       const { waiting } = state.getState();
       if (waiting.some(({ ref }) => ref === added.ref)) return;
       const item: QueueItem = {
-        format: 1,
         order: Math.max(added.at, (waiting.at(-1)?.order ?? 0) + 1),
         ...added,
       };
       await save(item).catch(refuseUnsaved);
-      replace(item.ref, [item]);
+      replace([item.ref], [item]);
     },
 
     async setAside(item) {
       // On a full disk it stays saved as waiting, and is refused again after a restart.
       await save(item).catch(() => undefined);
-      replace(item.ref, [item]);
+      replace([item.ref], [item]);
     },
 
-    async remove(ref) {
-      await keyValue.removeItem(KEY_PREFIX + ref);
-      replace(ref, []);
+    async remove(items) {
+      const refs = items.map((item) => item.ref);
+      await Promise.all(refs.map((ref) => keyValue.removeItem(KEY_PREFIX + ref)));
+      replace(refs, []);
     },
 
     follow(key, text) {
       if (!key.startsWith(KEY_PREFIX)) return undefined;
       const ref = key.slice(KEY_PREFIX.length);
       const removed = text === null ? state.getState().waiting.find((item) => item.ref === ref) : undefined;
-      replace(ref, readItem(text));
+      replace([ref], read(key, text));
       return removed;
     },
   };

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { DAY, HOUR } from '@/domain/day';
 import { errorReply } from '@/tests/support/inject-fetch';
 import { standInTill, until } from '@/tests/support/stand-in-till';
+import { itemsOf } from '@/tests/support/till-writes';
 
 const waitingIn = (till) => till.queue.state.getState().waiting;
 
@@ -112,9 +113,9 @@ describe('the queue', () => {
 
   it('starts past an entry that it cannot read, and leaves that entry alone', async () => {
     const { platform, restart } = await standInTill();
-    await platform.keyValue.setItem('queue.torn', '{"format":1,"ref":');
+    await platform.keyValue.setItem('queue.torn', '[1,"sale",17');
     expect(waitingIn(await restart())).toEqual([]);
-    expect(await platform.keyValue.getItem('queue.torn')).toBe('{"format":1,"ref":');
+    expect(await platform.keyValue.getItem('queue.torn')).toBe('[1,"sale",17');
   });
 
   it("dates a sale by the server's clock when the device's is a day fast, and sends it on the next day", async () => {
@@ -128,6 +129,58 @@ describe('the queue', () => {
     backend.fault = undefined;
     await till.queue.drain();
     expect(await storedSales()).toMatchObject([{ createdAt: '2026-03-09T20:50:00.000Z' }]);
+  });
+
+  it("runs on from the last time it knew when a power cut resets the device's clock", async () => {
+    const { backend, till, time, device, milkLine, restart, storedSales } = await standInTill();
+    await time.advance(3 * HOUR);
+    await till.replica.pull();
+    await time.advance(1000);
+    backend.fault = 'offline';
+    device.skew = -time.now;
+    const restarted = await restart();
+    restarted.now();
+    time.now += HOUR;
+    await restarted.queue.add(itemsOf(restarted).sale(milkLine()));
+    backend.fault = undefined;
+    await restarted.queue.drain();
+    expect(await storedSales()).toMatchObject([{ createdAt: '2026-03-09T12:00:00.000Z' }]);
+  });
+
+  it('does not keep a credit sale waiting for a server that is known to be away', async () => {
+    const { backend, till, items, milkLine, customer } = await standInTill();
+    backend.fault = 'offline';
+    await till.replica.pull();
+    backend.fault = 'timeout';
+    const outcome = await till.queue.addAndAwait(items.sale(milkLine(), 'credit', customer.id));
+    expect(outcome).toEqual({ status: 'queued' });
+  });
+
+  it('sends a backlog in few requests, in order, past a lost reply and a refused sale', async () => {
+    const { backend, till, platform, items, milkLine, milk } = await standInTill();
+    const backlog = Array.from({ length: 120 }, (_, index) =>
+      items.sale([{ ...milkLine()[0], unitPrice: index === 70 ? 1 : 2500 }]),
+    );
+    for (const item of backlog) await till.queue.add(item);
+    let requests = 0;
+    platform.fetch = (url, init) => ((requests += Number(url.includes('/sales'))), backend.fetch(url, init));
+    backend.fault = 'lostReply';
+    await till.queue.drain();
+    backend.fault = undefined;
+    await till.queue.drain();
+
+    const [refused] = backlog.splice(70, 1);
+    const stored = await backend.database.read((db) =>
+      db.selectFrom('sales').select('clientRef').orderBy('id').execute(),
+    );
+    expect(stored.map((sale) => sale.clientRef)).toEqual(backlog.map((item) => item.ref));
+    expect(till.queue.state.getState()).toMatchObject({
+      waiting: [],
+      needsAttention: [{ ref: refused.ref }],
+    });
+    expect(requests).toBeLessThan(30);
+    await till.replica.pull();
+    expect(till.replica.levelOf(milk.id)).toBe(-109_000);
   });
 
   it('opens the register offline, and joins one that another till opened meanwhile', async () => {

@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import { Catalogue } from '@/domain/catalogue';
 import type { StaffUser } from '@/domain/contract/staff';
-import { syncApi, type Changes } from '@/domain/contract/sync';
+import { readerOf, syncApi, type Changes } from '@/domain/contract/sync';
 import type { Instant } from '@/domain/day';
 import type { Client } from '@/services/http/client';
 import { isRefused } from '@/services/http/failure';
@@ -21,6 +21,7 @@ export interface FollowerParts {
   client: Client;
   queue: Queue;
   now(): Instant;
+  userId(): string | undefined;
   accessToken(): Promise<string | undefined>;
   /** A whole new copy is about to be fetched: the till is new, or the server was restored. */
   beforeReload(): Promise<void>;
@@ -61,6 +62,9 @@ export function followStore(
     const restored = await snapshots.restore();
     if (!restored || stopped) return;
     const { includedRefs, ...copy } = restored;
+    // Which other stores there are is for whoever fetched the copy to see, until the server lists this user's.
+    if (copy.settings && readerOf(copy.cursor) !== parts.userId())
+      copy.settings.stores = copy.settings.stores.filter(({ id }) => id === storeId);
     publish({ ...copy, ready: true }, includedRefs, true);
   }
 

@@ -15,7 +15,7 @@ export interface Replica {
   pull(): Promise<void>;
   /** Until the result is called, a change in any of the user's stores moves the cursor at once. */
   hearEveryStore(): () => void;
-  acknowledge(item: QueueItem): void;
+  acknowledge(stored: readonly QueueItem[]): void;
   levelOf(productId: string): Milli;
   /** How much of the product this till has sold that the server's level does not include yet. */
   unsyncedSalesOf(productId: string): Milli;
@@ -57,9 +57,9 @@ export function createReplica(parts: FollowerParts): Replica {
       void follower?.pull();
       return () => void (everyStoreListeners -= 1);
     },
-    acknowledge(item) {
+    acknowledge(stored) {
       if (!follower) return;
-      unsynced.acknowledge(item);
+      for (const item of stored) unsynced.acknowledge(item);
       recount();
       follower.pullSoon();
     },

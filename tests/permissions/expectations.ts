@@ -25,6 +25,8 @@ const withToken = async ({ shop }) => ({ body: { refreshToken: (await signIn(sho
 const sheet = (line) => (r) => ({
   body: { ...ref(), storeId: r.storeId, lines: [{ productId: r.productId, ...line }] },
 });
+const saleIn = (r) =>
+  r.shop.saleBody({ id: r.sessionId, storeId: r.storeId }, [[{ id: r.productId, salePrice: '25.00' }]]);
 
 export const EXPECTATIONS = {
   'GET /auth/status': anyone(),
@@ -107,11 +109,8 @@ export const EXPECTATIONS = {
   'GET /quick-keys': staff(inStore),
   'GET /takings': staff(inStore),
 
-  'POST /sales': staff((r) => ({
-    body: r.shop.saleBody({ id: r.sessionId, storeId: r.storeId }, [
-      [{ id: r.productId, salePrice: '25.00' }],
-    ]),
-  })),
+  'POST /sales': staff((r) => ({ body: saleIn(r) })),
+  'POST /sales/batch': staff((r) => ({ body: { sales: [saleIn(r)] } })),
   'GET /sales': staff(period),
   'GET /sales/:id': staff((r) => ({ id: r.saleId })),
   'POST /sales/:id/void': managers((r) => ({ id: r.saleId, body: ref() })),

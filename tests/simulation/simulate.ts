@@ -12,6 +12,7 @@ import { judge } from './verdict';
 const TILLS = 3;
 const STEPS = 120;
 const OPENING_STOCK = 50_000;
+const KINDS = ['cash', 'cash', 'card', 'credit', 'credit', 'collection', 'income', 'expense'];
 
 async function setScene(seed) {
   const random = seededRandom(seed);
@@ -62,11 +63,11 @@ async function setScene(seed) {
 }
 
 /** What a cashier does next at a till, with its effects on stock, the customer's debt and the drawer. */
-function nextWrite({ random, products, customer }, { till, own }) {
+function nextWrite({ random, products, customer }, { till, own }, kinds) {
   const items = itemsOf(till);
   if (!till.replica.openRegister()) return { item: items.register(100 * random.below(200)), waits: true };
   const amount = 100 * (1 + random.below(20));
-  const kind = random.pick(['cash', 'cash', 'card', 'credit', 'credit', 'collection', 'income', 'expense']);
+  const kind = random.pick(kinds);
   if (kind === 'collection')
     return { item: items.collection(customer.id, amount), waits: true, owed: -amount, cash: amount };
   if (kind === 'income' || kind === 'expense') {
@@ -92,12 +93,12 @@ function actionsOf(scene) {
   const { random, time, shop, network, users, writes, signIn } = scene;
   const current = () => shop.admin.get(`/registers/current?storeId=${shop.storeId}`);
 
-  async function work(device) {
+  async function work(device, kinds = KINDS) {
     const { till, life } = device;
     if (life.over) return device.restart();
     if (!till.account.getState().storeId) return signIn(device, random.pick(users));
     if (!till.replica.state.getState().ready) return;
-    const { item, waits, ...effects } = nextWrite(scene, device);
+    const { item, waits, ...effects } = nextWrite(scene, device, kinds);
     const write = { ref: item.ref, kind: item.kind, makerId: item.makerId, fate: 'unknown', ...effects };
     writes.push(write);
     // An app that has crashed shows the cashier nothing.
@@ -107,8 +108,17 @@ function actionsOf(scene) {
     );
   }
 
+  /** Enough sales in a row to be sent as a batch. */
+  async function rush(device) {
+    for (let count = 0; count < 6; count++) {
+      await work(device, ['cash', 'cash', 'cash', 'card', 'credit']);
+      await settle();
+    }
+  }
+
   const weighted = [
-    [24, work],
+    [22, work],
+    [2, rush],
     [
       40,
       async () => {

@@ -43,6 +43,8 @@ export async function standInTill({ role = 'cashier', open = true } = {}) {
     await on.signIn(credentials);
     await on.chooseStore(backend.storeId);
     await on.replica.pull();
+    // The first fetch registers the till, which starts another. Its token would expire if a test moved the clock.
+    await on.replica.pull();
   }
 
   const till = await restart();
