@@ -190,12 +190,3 @@ export async function simulate(seed) {
     await scene.shop.close();
   }
 }
-
-export async function simulateSeeds(first, count, onProgress = () => {}) {
-  const totals = { stored: 0, late: 0, refused: 0 };
-  for (let seed = first; seed < first + count; seed++) {
-    for (const [name, value] of Object.entries(await simulate(seed))) totals[name] += value;
-    onProgress(seed - first + 1, totals);
-  }
-  return totals;
-}
