@@ -10,7 +10,7 @@ export interface Period {
   to: Day;
 }
 
-const firstOfMonth = (day: Day): Day => `${day.slice(0, 7)}-01`;
+export const firstOfMonth = (day: Day): Day => `${day.slice(0, 7)}-01`;
 
 export function periodOf(preset: PeriodPreset, today: Day): Period {
   const yesterday = shiftDay(today, -1);

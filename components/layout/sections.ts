@@ -34,6 +34,7 @@ const ROWS = [
   { key: 'customers', route: '/customers', icon: 'people', accent: 'teal', permission: 'viewCustomers' },
   { key: 'cash', route: '/cash', icon: 'swap-vertical', accent: 'green', permission: 'recordCash' },
   { key: 'history', route: '/history', icon: 'time', accent: 'violet', permission: 'viewHistory' },
+  { key: 'reports', route: '/reports', icon: 'pie-chart', accent: 'blue', permission: 'viewReports' },
   { key: 'staff', route: '/staff', icon: 'id-card', accent: 'teal', permission: 'manageStaff' },
   { key: 'audit', route: '/audit', icon: 'shield-checkmark', accent: 'amber', permission: 'viewAudit' },
   { key: 'settings', route: '/settings', icon: 'settings', accent: 'grey', permission: 'sell' },

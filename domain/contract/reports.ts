@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '@/domain/limits';
 import { UNITS } from '@/domain/quantity';
-import { endpoint, pageFields } from './endpoint';
+import { endpoint, pageFields, type ReplyOf } from './endpoint';
 import * as field from './fields';
 import { registerSession, tally } from './registers';
 import { dailySummary, takings } from './summary';
@@ -129,3 +129,8 @@ export const reportsApi = {
     staffRow.omit({ id: true, name: true }),
   ),
 };
+
+export type ReportKey = keyof typeof reportsApi;
+export const REPORT_KEYS = Object.keys(reportsApi) as ReportKey[];
+export type ReportOf<Key extends ReportKey> = ReplyOf<(typeof reportsApi)[Key]>;
+export type RowOf<Key extends ReportKey> = ReportOf<Key>['data'][number];

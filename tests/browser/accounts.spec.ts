@@ -148,22 +148,36 @@ test("Acceptance 9: a cashier's menu lacks Staff, Product edit and Reports, and 
   await page.getByTestId('more-products').click();
   await expect(page.getByText('Milk')).toBeVisible();
   await expect(page.getByRole('button', { name: /add|new product/i })).toHaveCount(0);
-  for (const route of ['/staff', '/audit', '/products/new', `/products/${milk.id}`]) {
+  for (const route of ['/staff', '/audit', '/reports', '/products/new', `/products/${milk.id}`]) {
     await page.goto(route);
     await expect(page).toHaveURL('/');
   }
 
-  const { accessToken } = await shop.anonymous.post('/auth/login', {
-    email: cashier.user.email,
-    password: PASSWORD,
-  });
-  const headers = { authorization: `Bearer ${accessToken}` };
+  async function headersOf({ user }) {
+    const { accessToken } = await shop.anonymous.post('/auth/login', {
+      email: user.email,
+      password: PASSWORD,
+    });
+    return { authorization: `Bearer ${accessToken}` };
+  }
+  const headers = await headersOf(cashier);
   const replies = [
     await page.request.get('/api/staff', { headers }),
     await page.request.put(`/api/products/${milk.id}`, { headers, data: { salePrice: '1.00' } }),
     await page.request.get('/api/reports/daily/records?figure=grossProfit&date=2026-03-10', { headers }),
   ];
   expect(replies.map((reply) => reply.status())).toEqual([403, 403, 403]);
+
+  const manager = await shop.addStaff('manager');
+  const managerHeaders = await headersOf(manager);
+  for (const report of ['sales-by-day', 'top-products', 'stock-value', 'registers', 'staff']) {
+    const address = `/api/reports/${report}?from=2026-03-01&to=2026-03-10&storeId=${shop.storeId}`;
+    expect((await page.request.get(address, { headers })).status()).toBe(403);
+    expect((await page.request.get(address, { headers: managerHeaders })).status()).toBe(200);
+  }
+  await visit('/more', { as: manager });
+  await page.getByTestId('more-reports').click();
+  await expect(page.getByText('No sales in this period')).toBeVisible();
 });
 
 test('an admin changes settings, stores and their password, and the audit log shows it', async ({

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { DataTable, type TableColumn } from '@/components/ui/DataTable';
+import { Column } from '@/components/ui/Flex';
+import type { ListRowProps } from '@/components/ui/ListRow';
+import { Text, type Tone } from '@/components/ui/Text';
+import { useFormat } from '@/hooks/useFormat';
+import { useStrings } from '@/hooks/useStrings';
+import { reportStrings } from '@/locales/reports';
+import { space } from '@/theme';
+
+export const ROWS_SHOWN = 100;
+const DIGIT_WIDTH = 9;
+const NARROWEST_FIGURE = 84;
+
+export interface TableRow extends Pick<ListRowProps, 'title' | 'subtitle'> {
+  key: string;
+  /** One for each heading after the first. */
+  figures: { text: string; tone?: Tone; strong?: boolean }[];
+  /** What stands for the figures where there is no room for columns. */
+  phone: Partial<ListRowProps>;
+}
+
+export interface Table {
+  headings: string[];
+  rows: TableRow[];
+}
+
+function subjectOf({ title, subtitle }: TableRow): ReactElement {
+  return (
+    <Column gap="none" grow>
+      <Text variant="strong" numberOfLines={2}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="caption" tone="muted" numberOfLines={2}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+export function ReportTable({ table, rowCount }: { table: Table; rowCount: number }): ReactElement {
+  const t = useStrings(reportStrings);
+  const format = useFormat();
+  const { rows } = table;
+  const [subject = '', ...headings] = table.headings;
+  const figures = headings.map((title, index): TableColumn<TableRow> => ({
+    key: title,
+    title,
+    numeric: true,
+    // As wide as its longest figure, so that it is the names that give way.
+    width: Math.max(NARROWEST_FIGURE, ...rows.map((row) => row.figures[index]!.text.length * DIGIT_WIDTH)),
+    strong: rows[0]?.figures[index]!.strong,
+    tone: (row) => row.figures[index]!.tone,
+    cell: (row) => row.figures[index]!.text,
+  }));
+  return (
+    <DataTable<TableRow>
+      inline
+      items={rows}
+      keyOf={(row) => row.key}
+      columns={[{ key: 'subject', title: subject, cell: subjectOf }, ...figures]}
+      phoneRow={({ title, subtitle, phone }) => ({ title, subtitle, ...phone, testID: 'report-row' })}
+      footer={
+        rowCount > rows.length ? (
+          <Text variant="caption" tone="muted" align="center" style={styles.footer}>
+            {t('partOnly', { shown: format.count(rows.length), all: format.count(rowCount) })}
+          </Text>
+        ) : undefined
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ footer: { padding: space.lg } });
