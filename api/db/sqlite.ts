@@ -8,7 +8,7 @@ export const IN_MEMORY = ':memory:';
 const CACHED_STATEMENTS = 500;
 
 // A WAL file reopens with synchronous=NORMAL, so these are set on every open.
-const PRAGMAS = [
+export const PRAGMAS = [
   'journal_mode = WAL',
   'synchronous = FULL',
   'fullfsync = ON',
