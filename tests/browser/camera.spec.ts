@@ -1,9 +1,11 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import bwip from 'bwip-js';
+import { SECURITY_HEADERS } from '@/api/security-headers';
 import { cameraFrame, y4mOf } from '@/tests/support/barcodes';
 import { chromiumOptions } from '@/tests/support/chromium';
-import { expect, test as base } from './fixtures';
+import { PASSWORD } from '@/tests/support/shop';
+import { expect, scan, test as base } from './fixtures';
 
 const PHOTOS = path.resolve('../shared/data/barcode-photos');
 const FORMATS = {
@@ -21,7 +23,7 @@ const test = base.extend({
   /** Opens Sale, with a product for each code, in a browser whose camera shows the pictures in turn. */
   sellWithCamera: async ({ playwright, page: blank, shop, visit }, provide) => {
     let browser;
-    const outside = [];
+    const [outside, blocked] = [[], []];
     await provide(async (codes, pictures) => {
       for (const code of codes) await shop.addProduct({ name: `Item ${code}`, barcodes: [code] });
       await shop.openRegister();
@@ -40,10 +42,18 @@ const test = base.extend({
           return route.abort();
         },
       );
-      return visit('/sale', { page: await context.newPage() });
+      const page = await context.newPage();
+      page.on(
+        'console',
+        (message) => /(Security|permissions) Policy/i.test(message.text()) && blocked.push(message.text()),
+      );
+      const loaded = page.waitForResponse('**/sale');
+      await visit('/sale', { page });
+      expect((await loaded).headers()).toMatchObject(SECURITY_HEADERS);
+      return page;
     });
     await browser?.close();
-    expect(outside).toEqual([]);
+    expect({ outside, blocked }).toEqual({ outside: [], blocked: [] });
   },
 });
 
@@ -55,7 +65,9 @@ async function expectLinesFor(page, codes) {
   for (const code of codes) await expect(lines.filter({ hasText: `Item ${code}` })).toHaveCount(1);
 }
 
-test('the camera rings up all five formats, with no outside request', async ({ sellWithCamera }) => {
+test('the camera rings up all five formats, under the security headers and with no outside request', async ({
+  sellWithCamera,
+}) => {
   const codes = Object.values(FORMATS);
   await expectLinesFor(await sellWithCamera(codes, await Promise.all(Object.keys(FORMATS).map(draw))), codes);
 });
@@ -87,7 +99,7 @@ test('a held item counts once, and folding or leaving stops the camera', async (
   }
 });
 
-test('with no access it says so, and with access but no camera it takes no room', async ({
+test('with no access it says so until folded, and with access but no camera it takes no room', async ({
   shop,
   visit,
   page,
@@ -97,11 +109,46 @@ test('with no access it says so, and with access but no camera it takes no room'
   await page.addInitScript(() => {
     navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('None', 'NotFoundError'));
   });
-  await context.grantPermissions([]);
   await visit('/sale');
+  await expect(page.getByText('Camera access off')).toBeVisible();
+  await page.getByLabel('Hide the camera').first().click();
+  await page.reload();
+  await expect(page.getByLabel('Show the camera')).toBeVisible();
+  await expect(page.getByText('Camera access off')).toBeHidden();
+
+  await context.grantPermissions([]);
+  await page.getByLabel('Show the camera').click();
   await expect(page.getByText('Camera access off')).toBeVisible();
   await page.getByRole('button', { name: 'Open settings' }).click();
   await expect(page.getByRole('dialog')).toContainText('set Camera to Allow');
   await context.grantPermissions(['camera']);
   await expect(page.getByTestId('camera')).toBeHidden();
+});
+
+test('over plain HTTP it says why the camera is off, and a whole sale still works', async ({
+  playwright,
+  shop,
+}) => {
+  await shop.addProduct({ barcodes: [FORMATS.ean13] });
+  await shop.openRegister();
+  // Browsers trust the loopback address, so the same server is reached under a name, as on a shop's network.
+  const browser = await playwright.chromium.launch(
+    chromiumOptions(['--host-resolver-rules=MAP till.test 127.0.0.1', '--no-proxy-server']),
+  );
+  try {
+    const page = await browser.newPage();
+    await page.goto(`${shop.url.replace('127.0.0.1', 'till.test')}/sign-in`);
+    await page.getByLabel('Email').fill(shop.admin.user.email);
+    await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+    await page.getByRole('button', { name: 'Sign in' }).click();
+    await page.getByTestId('store-option').click();
+    await page.getByTestId('nav-sale').click();
+    await expect(page.getByText('The camera needs HTTPS')).toBeVisible();
+    await scan(page, FORMATS.ean13);
+    await page.getByTestId('pay').click();
+    await page.getByTestId('confirm-payment').click();
+    await expect.poll(() => shop.admin.get('/sales')).toMatchObject([{ total: '25.00' }]);
+  } finally {
+    await browser.close();
+  }
 });
