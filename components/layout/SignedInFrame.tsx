@@ -4,13 +4,19 @@ import { AccountFoot } from '@/components/account/AccountFoot';
 import { mayLeave } from '@/components/form/useUnsavedGuard';
 import { QueueBanner } from '@/components/queue/QueueBanner';
 import { useQueueToasts } from '@/components/queue/useQueueToasts';
+import { LastCountKeeper } from '@/components/register/useLastCount';
 import { can } from '@/domain/permissions';
 import { useAccount } from '@/stores/account';
 import { useReplica } from '@/stores/replica';
 import { Frame } from './Frame';
 import { permissionFor, sectionsFor } from './sections';
 
-const BANNER = <QueueBanner />;
+const BANNER = (
+  <>
+    <QueueBanner />
+    <LastCountKeeper />
+  </>
+);
 const ACCOUNT = <AccountFoot />;
 
 async function switchStore(): Promise<void> {

@@ -10,12 +10,12 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { openRegisterInput } from '@/domain/contract/registers';
 import { useClientRef } from '@/hooks/useClientRef';
 import { useFormat } from '@/hooks/useFormat';
-import { useServerData } from '@/hooks/useServerData';
 import { useStrings } from '@/hooks/useStrings';
 import { saleStrings } from '@/locales/sale';
-import { fetchLastCount, openRegister } from '@/repositories/registers';
+import { openRegister } from '@/repositories/registers';
 import { useStoreId } from '@/stores/account';
 import { useOpenRegister } from '@/stores/replica';
+import { useLastCount } from './useLastCount';
 
 const schema = z.object({ openingFloat: openRegisterInput.shape.openingFloat.out });
 
@@ -24,7 +24,7 @@ export function OpenRegisterScreen(): ReactElement {
   const format = useFormat();
   const storeId = useStoreId();
   const clientRef = useClientRef();
-  const { data: last } = useServerData(['last-count', storeId], () => fetchLastCount(storeId));
+  const last = useLastCount();
   const { form, submit, saving, dirty } = useSchemaForm(schema, {}, ({ openingFloat }) =>
     openRegister({ clientRef, storeId, openingFloat }),
   );

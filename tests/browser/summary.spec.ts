@@ -170,3 +170,28 @@ test("a close waits for every cart on the device, and shows nothing of another u
   await countAndClose(page, '0');
   await expect(page).toHaveURL(/\/summary/);
 });
+
+test('a till that opens offline suggests the last count, not the one that it saw before', async ({
+  page,
+  context,
+  shop,
+  visit,
+}) => {
+  const close = (session, countedCash) => shop.admin.post(`/registers/${session.id}/close`, { countedCash });
+  await close(await shop.openRegister(), '150.00');
+  await visit('/sale');
+  const openRegister = page.getByRole('button', { name: 'Open register' });
+  await openRegister.click();
+  await expect(page.getByTestId('opening-float')).toHaveValue('150.00');
+  const session = await shop.openRegister('150.00');
+  await expect(page.getByTestId('scan-input')).toBeVisible();
+
+  const heard = page.waitForResponse(
+    async (reply) => reply.url().includes('/registers/last') && (await reply.text()).includes('440.00'),
+  );
+  await close(session, '440.00');
+  await heard;
+  await context.setOffline(true);
+  await openRegister.click();
+  await expect(page.getByTestId('opening-float')).toHaveValue('440.00');
+});
