@@ -7,6 +7,7 @@ import { countStock, type StockCounts } from '@/domain/stock-listing';
 import { fetchStoreLevels } from '@/repositories/stock';
 import { till } from '@/services/device';
 import { useReplica } from '@/stores/replica';
+import { useOtherStores } from './useOtherStores';
 import { useServerData, type ServerData } from './useServerData';
 
 const { replica } = till;
@@ -61,6 +62,7 @@ export function useStockCounts(): StockCounts {
 export function useStoreLevels(productId: string): ServerData<StoreLevel[]> {
   const levels = useServerData(['stock', 'by-store', productId], () => fetchStoreLevels(productId));
   const storeId = useReplica((state) => state.storeId);
+  useOtherStores(levels.data?.some((level) => level.storeId !== storeId) ? undefined : storeId);
   const product = useReplica((state) => state.catalogue.products.get(productId));
   const quantity = useReplica(() => replica.levelOf(productId));
   const data = levels.data?.map((level) =>

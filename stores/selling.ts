@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import type { TillProduct } from '@/domain/catalogue';
 import type { StockAlert } from '@/domain/checkout';
+import type { Minor } from '@/domain/money';
 import type { Method } from '@/domain/payments';
 import type { Milli } from '@/domain/quantity';
 import type { Scan } from '@/domain/scan/scan';
@@ -34,6 +35,8 @@ interface Selling {
   /** Narrow screens show the quick keys in place of the cart. */
   keysShown: boolean;
   alerts: StockAlert[];
+  /** It outlasts the receipt, which a double tap on Confirm would close before anyone has read it. */
+  lastChange: Minor;
 }
 
 export const useSelling = create<Selling>(() => ({
@@ -47,6 +50,7 @@ export const useSelling = create<Selling>(() => ({
   reached: undefined,
   keysShown: false,
   alerts: [],
+  lastChange: 0,
 }));
 
 onUserOrStoreChange(() => useSelling.setState(useSelling.getInitialState()));

@@ -84,8 +84,20 @@ export function CloseRegisterForm({ session, refresh }: Props): ReactElement {
   const section = { ...sessionSection(session, today, words), key: 'drawer', verdict: undefined };
   const visit = async (route: string) => void ((await mayLeave()) && router.navigate(route));
 
+  // The first sits beside the button that it disables, wherever the page has scrolled to.
+  const [firstObstacle, ...laterObstacles] = obstacles.map(({ message, route, action }) => (
+    <Notice
+      key={message}
+      kind="error"
+      message={message}
+      action={action}
+      onPress={route ? () => visit(route) : undefined}
+    />
+  ));
+
   const footer = (
     <>
+      {firstObstacle}
       {first !== expectedCash && (
         <Notice
           kind="warning"
@@ -115,15 +127,7 @@ export function CloseRegisterForm({ session, refresh }: Props): ReactElement {
   );
   return (
     <Screen title={t('title')} back="/" footer={footer}>
-      {obstacles.map(({ message, route, action }) => (
-        <Notice
-          key={message}
-          kind="error"
-          message={message}
-          action={action}
-          onPress={route ? () => visit(route) : undefined}
-        />
-      ))}
+      {laterObstacles}
       {unsettled.count > 0 && (
         <Notice
           kind="warning"

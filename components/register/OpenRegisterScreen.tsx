@@ -1,5 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import * as z from 'zod';
 import { FormFailure, FormMoney } from '@/components/form/fields';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
@@ -7,6 +7,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { toast } from '@/components/ui/Toast';
 import { openRegisterInput } from '@/domain/contract/registers';
 import { useClientRef } from '@/hooks/useClientRef';
 import { useFormat } from '@/hooks/useFormat';
@@ -25,19 +26,26 @@ export function OpenRegisterScreen(): ReactElement {
   const storeId = useStoreId();
   const clientRef = useClientRef();
   const last = useLastCount();
-  const { form, submit, saving, dirty } = useSchemaForm(schema, {}, ({ openingFloat }) =>
-    openRegister({ clientRef, storeId, openingFloat }),
-  );
+  const sent = useRef(false);
+  const { form, submit, saving, dirty } = useSchemaForm(schema, {}, async ({ openingFloat }) => {
+    await openRegister({ clientRef, storeId, openingFloat });
+    sent.current = true;
+  });
 
   const lastCount = last?.countedCash;
   useEffect(() => {
     if (lastCount !== undefined && !dirty) form.reset({ openingFloat: lastCount });
   }, [form, lastCount, dirty]);
 
-  // Also when another till opens it first.
-  const open = useOpenRegister() !== null;
-  const done = useIsFocused() && open && !saving;
-  useEffect(() => void (done && router.dismissTo('/sale')), [done]);
+  const register = useOpenRegister();
+  const done = useIsFocused() && register !== null && !saving;
+  const leave = useEffectEvent(() => {
+    // An opening that was sent from here and lost the race is reported by the queue.
+    if (register && !sent.current)
+      toast.warning(t('openedElsewhere', { amount: format.money(register.openingFloat) }));
+    router.dismissTo('/sale');
+  });
+  useEffect(() => void (done && leave()), [done]);
 
   return (
     <Screen title={t('openRegister')} back="/" width="form">

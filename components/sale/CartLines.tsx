@@ -1,10 +1,11 @@
 import { memo, useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, type NativeScrollEvent } from 'react-native';
 import { Empty } from '@/components/ui/Placeholders';
+import { useFormat } from '@/hooks/useFormat';
 import { useStrings } from '@/hooks/useStrings';
 import { saleStrings } from '@/locales/sale';
 import { useCarts } from '@/stores/cart';
-import { useStep } from '@/stores/selling';
+import { useSelling, useStep } from '@/stores/selling';
 import { CartLineRow } from './CartLineRow';
 
 const FIRST_ROWS = 120;
@@ -12,7 +13,6 @@ const MORE_ROWS = 40;
 
 /** The newest line is on top, so a scan draws one row and needs no measuring. Far rows are drawn on the way down. */
 export const CartLines = memo(function CartLines(): ReactElement {
-  const t = useStrings(saleStrings);
   const lines = useCarts(({ cart }) => cart.lines);
   const turn = lines[0]?.turn;
   const [drawn, setDrawn] = useState(FIRST_ROWS);
@@ -46,11 +46,17 @@ export const CartLines = memo(function CartLines(): ReactElement {
         // A line rung up again is drawn anew on top, which is cheaper than moving every row past it.
         <CartLineRow key={`${line.turn}:${line.key}`} line={line} latest={line.turn === turn} />
       ))}
-      {lines.length === 0 && (
-        <Empty compact icon="cart-outline" title={t('cartEmpty')} message={t('cartEmptyHint')} />
-      )}
+      {lines.length === 0 && <NoLines />}
     </ScrollView>
   );
 });
+
+function NoLines(): ReactElement {
+  const t = useStrings(saleStrings);
+  const { money } = useFormat();
+  const change = useSelling((selling) => selling.lastChange);
+  const message = change > 0 ? t('lastChange', { amount: money(change) }) : t('cartEmptyHint');
+  return <Empty compact icon="cart-outline" title={t('cartEmpty')} message={message} />;
+}
 
 const styles = StyleSheet.create({ centred: { flexGrow: 1, justifyContent: 'center' } });

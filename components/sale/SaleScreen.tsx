@@ -71,12 +71,13 @@ function leaveScreen(): void {
 function RegisterClosed(): ReactElement {
   const t = useStrings(saleStrings);
   const open = () => router.push('/register/open');
+  const inHand = useCarts(({ cart }) => cart.lines.length > 0);
   return (
     <Empty
       icon="lock-closed-outline"
       accent="amber"
       title={t('registerClosed')}
-      message={t('registerClosedHint')}
+      message={t(inHand ? 'cartKept' : 'registerClosedHint')}
       action={{ label: t('openRegister'), look: 'solid', size: 'medium', onPress: open }}
     />
   );

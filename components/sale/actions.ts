@@ -91,11 +91,11 @@ export async function sellCart(tendered: readonly PaymentLine[]): Promise<void> 
   const register = till.replica.openRegister();
   if (!storeId || !register) throw new Refusal('register_not_open');
   const payments = tendered.filter((line) => line.amount > 0);
-  settlePayments(cart.total, payments);
+  const { change } = settlePayments(cart.total, payments);
   requireCredit(cart.customerId, payments);
   useSelling.setState({ alerts: stockAlerts(cart, catalogue.products, till.replica.levelOf) });
   await carts.sell({ storeId, sessionId: register.id, createdAt: till.now(), payments });
-  useSelling.setState({ paying: undefined, unknownCodes: [], keysShown: false });
+  useSelling.setState({ paying: undefined, unknownCodes: [], keysShown: false, lastChange: change });
 }
 
 export function sellExactly(method: 'cash' | 'card'): void {

@@ -54,9 +54,9 @@ export function SummaryScreen(): ReactElement {
   const exports = data && <ExportChips summary={data} place={place} />;
   const showDay = (day: Day) => router.setParams({ date: day === today ? undefined : day });
   // A shop that closes after midnight lands here, and wants the evening before.
-  const eveningBefore = data?.sessions
-    .map(({ openedAt }) => dayOf(openedAt, format.timeZone))
-    .find((day) => day < date);
+  const latest = data?.sessions.at(-1);
+  const openedOn = latest && dayOf(latest.openedAt, format.timeZone);
+  const eveningBefore = openedOn !== date && openedOn;
   const mayClose = register && (allStores || !elsewhere);
   return (
     <Screen
