@@ -15,7 +15,7 @@ export const LONGEST_KEY_GAP_MS = 1000;
 /** Nobody keeps up this pace by hand. */
 export const FAST_KEY_GAP_MS = 35;
 /** Nor keeps time this closely. */
-const STEADY_WITHIN_MS = 12;
+export const STEADY_WITHIN_MS = 12;
 /** The least that a person takes to reach for the scanner. */
 const PAUSE_MS = 250;
 

@@ -1,6 +1,7 @@
 import { isGtin } from '@/domain/barcodes';
 import { usCharacter } from '@/domain/scan/layouts';
 import { keyboardScan, spellingsOf, splitTimes } from '@/domain/scan/scan';
+import { dropHeldKeys, holdKey, releaseHeldKeys } from './held-keys';
 import { announceEntry, announceScan, isListening } from './hub';
 import { isKnownCode } from './look-up';
 import {
@@ -31,6 +32,11 @@ function swallow(event: KeyboardEvent): void {
   swallowed.add(event.code);
 }
 
+function breakTrail(): void {
+  releaseHeldKeys();
+  trail.reset();
+}
+
 function isCode(text: string): boolean {
   return spellingsOf({ text: splitTimes(text).rest }).some((code) => isGtin(code) || isKnownCode(code));
 }
@@ -38,16 +44,20 @@ function isCode(text: string): boolean {
 function onEnding(event: KeyboardEvent): void {
   const at = event.timeStamp;
   if (trail.takeSecondEnding(at)) return swallow(event);
-  if (!isListening()) return trail.reset();
+  if (!isListening()) return breakTrail();
 
   const box = textBoxOf(event.target);
   const scan = trail.takeScan(keyTargetOf(box), at);
   if (scan) {
     swallow(event);
+    dropHeldKeys();
     restoreFields(scan.before);
     if (isScanBox(box)) announceEntry(scan.keyed, 'scanner', at);
     else announceScan(keyboardScan(scan.keyed, 'scanner', at));
-  } else if (isScanBox(box) && box.value.trim()) {
+    return;
+  }
+  releaseHeldKeys();
+  if (isScanBox(box) && box.value.trim()) {
     // Enter goes on to the field. So does a person's Tab, which follows a search and not a code.
     if (event.key === 'Tab' && !isCode(box.value)) return;
     trail.ended(at);
@@ -68,6 +78,8 @@ function onCharacter(event: KeyboardEvent, text: string, usText?: string): void 
       else swallow(event);
     }
   }
+  if (isScanBox(box) && text === event.key && trail.inBurstAt(event.timeStamp)) holdKey(event, box);
+  else releaseHeldKeys();
   trail.push({ text, usText, at: event.timeStamp }, snapshotOf(box));
   keyRecorded = true;
 }
@@ -81,7 +93,7 @@ function onKeyDown(event: KeyboardEvent): void {
   if (altKey && !ctrlKey && code.startsWith('Numpad')) return;
   if (event.repeat || event.metaKey) {
     keyRecorded = true;
-    return trail.reset();
+    return breakTrail();
   }
 
   if (key === 'Enter' || key === 'Tab' || (control && CONTROL_ENDINGS.has(code))) {
@@ -92,7 +104,7 @@ function onKeyDown(event: KeyboardEvent): void {
   } else if (!control && (key.length === 1 || key === 'Dead')) {
     onCharacter(event, key === 'Dead' ? '' : key, usCharacter(code, event.shiftKey));
   } else {
-    trail.reset();
+    breakTrail();
     if (key === 'F2') focusScanBox()?.select();
   }
 }
@@ -107,16 +119,15 @@ function onKeyUp(event: KeyboardEvent): void {
 /** Some characters come with no key of their own. Pasted text is never part of a scan. */
 function onInsert({ data, inputType, target, timeStamp }: InputEvent): void {
   if (keyRecorded) return;
-  if (inputType !== 'insertText' || data?.length !== 1) return trail.reset();
+  releaseHeldKeys();
+  if (inputType !== 'insertText' || data?.length !== 1) return breakTrail();
   trail.push({ text: data, at: timeStamp }, snapshotOf(textBoxOf(target)));
 }
-
-const onPointerDown = (): void => trail.reset();
 
 /** Hears keys before any control does. It stays on, so that a code that spans a change of screen is whole. */
 export function watchKeyboard(): void {
   window.addEventListener('keydown', onKeyDown, true);
   window.addEventListener('keyup', onKeyUp, true);
   window.addEventListener('beforeinput', onInsert, true);
-  window.addEventListener('pointerdown', onPointerDown, true);
+  window.addEventListener('pointerdown', breakTrail, true);
 }

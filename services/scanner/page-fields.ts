@@ -2,7 +2,7 @@ import type { KeyTarget } from '@/domain/scan/keystrokes';
 
 // The browser's text fields, as the page-wide listener sees them.
 
-type TextBox = HTMLInputElement | HTMLTextAreaElement;
+export type TextBox = HTMLInputElement | HTMLTextAreaElement;
 
 export interface FieldSnapshot {
   box: TextBox;
@@ -29,17 +29,22 @@ export function snapshotOf(box: TextBox | undefined): FieldSnapshot | undefined 
   return box && { box, value: box.value, start: box.selectionStart, end: box.selectionEnd };
 }
 
-/** Puts each field back as it first was, and tells React as typing would. */
+/** Sets a field, and tells React as typing would. */
+export function writeField({ box, value, start, end }: FieldSnapshot): void {
+  // React wraps the element's own `value`, and ignores a change made through it.
+  Reflect.set(Object.getPrototypeOf(box), 'value', value, box);
+  box.dispatchEvent(new Event('input', { bubbles: true }));
+  // A new value puts the caret at its end.
+  if (start !== null && start < value.length) box.setSelectionRange(start, end);
+}
+
+/** Puts each field back as it first was. */
 export function restoreFields(snapshots: readonly (FieldSnapshot | undefined)[]): void {
   const restored = new Set<TextBox>();
   for (const snapshot of snapshots) {
     if (!snapshot || restored.has(snapshot.box)) continue;
-    const { box, value, start, end } = snapshot;
-    restored.add(box);
-    // React wraps the element's own `value`, and ignores a change made through it.
-    Reflect.set(Object.getPrototypeOf(box), 'value', value, box);
-    box.dispatchEvent(new Event('input', { bubbles: true }));
-    if (start !== null) box.setSelectionRange(start, end);
+    restored.add(snapshot.box);
+    writeField(snapshot);
   }
 }
 

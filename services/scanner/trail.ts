@@ -3,6 +3,7 @@ import {
   findScanStart,
   joinKeys,
   LONGEST_KEY_GAP_MS,
+  STEADY_WITHIN_MS,
   type Keystroke,
   type KeyTarget,
 } from '@/domain/scan/keystrokes';
@@ -26,6 +27,11 @@ export class KeyTrail<Before> {
 
   continuesAt(at: number): boolean {
     return at - (this.keys.at(-1)?.at ?? -Infinity) <= LONGEST_KEY_GAP_MS;
+  }
+
+  /** A key this soon after the last is a machine's, and never the first of a scan. */
+  inBurstAt(at: number): boolean {
+    return at - (this.keys.at(-1)?.at ?? -Infinity) <= STEADY_WITHIN_MS;
   }
 
   reset(): void {

@@ -72,3 +72,34 @@ test('a scan into the cash field changes nothing there, and a typed 100 confirms
   await expect(page.getByTestId('new-sale')).toBeVisible();
   await expect(page.getByTestId('change')).toHaveText('₺90.00');
 });
+
+test('a burst of keys that is no scan reaches the field whole, in order and at the caret', async ({
+  shop,
+  visit,
+  page,
+}) => {
+  const total = await openSale(shop, visit, [MILK]);
+  const field = page.getByTestId('scan-input');
+  const session = await page.context().newCDPSession(page);
+  /** The keys carry their own times, 2 ms apart, however busy the machine is. */
+  function burst(keys) {
+    const now = Date.now() / 1000;
+    const events = keys.flatMap((key, index) => {
+      const code = { Enter: 13, Backspace: 8, ArrowLeft: 37 }[key];
+      const event = { key, windowsVirtualKeyCode: code, timestamp: now + index * 0.002 };
+      return [
+        { ...event, type: 'keyDown', text: code ? undefined : key },
+        { ...event, type: 'keyUp' },
+      ];
+    });
+    return Promise.all(events.map((event) => session.send('Input.dispatchKeyEvent', event)));
+  }
+
+  await burst([...'itxy', 'Backspace', 'Backspace', ...'m 8', 'ArrowLeft', 'ArrowLeft', 'ArrowLeft', 'e']);
+  await expect(field).toHaveValue('item 8');
+  await expect(page.getByTestId('search-result')).toHaveCount(1);
+  await field.clear();
+  await burst([...'item', 'Enter']);
+  await expect(total).toHaveText('₺10.00');
+  await expect(field).toHaveValue('');
+});
