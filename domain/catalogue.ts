@@ -1,8 +1,8 @@
 import { barcodeKey, readingsOf } from './barcodes';
 import type { ProductRow } from './contract/sync';
 import type { Minor } from './money';
+import { byText, entryOf, ProductIndex, type IndexEntry } from './product-index';
 import type { Milli, Unit } from './quantity';
-import { fold, matchesWords, productSearchText, searchWords } from './search';
 
 /** What a till knows of a product on sale. It never holds a cost. An edit replaces the object. */
 export interface TillProduct {
@@ -23,15 +23,7 @@ export interface ScanMatch {
   weight?: Milli;
 }
 
-interface SearchEntry {
-  text: string;
-  product: TillProduct;
-}
-
-const INDEX_STEP = 2000;
-
-const entryOf = (product: TillProduct): SearchEntry => ({ text: productSearchText(product), product });
-const byText = (a: SearchEntry, b: SearchEntry): number => (a.text < b.text ? -1 : a.text > b.text ? 1 : 0);
+const INDEX_STEP = 1000;
 
 /** A store's products and levels in memory, changed in place: copying 50,000 entries would cost a frame. */
 export class Catalogue {
@@ -39,20 +31,17 @@ export class Catalogue {
   /** As the server has them, without this till's waiting sales. */
   readonly levels = new Map<string, Milli>();
   private readonly byKey = new Map<string, TillProduct>();
+  private readonly replaced = new WeakSet<TillProduct>();
   /** Built on first use, because a scan does not need it. */
-  private index: SearchEntry[] | undefined;
+  private built: ProductIndex | undefined;
   /** The index so far. A map's iterator also reaches the products that are put in meanwhile. */
-  private draft: { entries: SearchEntry[]; rest: Iterator<TillProduct> } | undefined;
+  private draft: { entries: IndexEntry[]; rest: Iterator<TillProduct> } | undefined;
 
   apply(rows: readonly ProductRow[], removedIds: readonly string[] = []): void {
     if (rows.length + removedIds.length === 0) return;
     for (const id of removedIds) this.forget(id);
     const added = rows.map((row) => this.put(row));
-    // Nearly sorted already, so sorting again is one pass.
-    this.index &&= this.index
-      .filter(({ product }) => this.products.get(product.id) === product)
-      .concat(added.map(entryOf))
-      .sort(byText);
+    this.built &&= this.indexOf(this.built.entries.concat(added.map(entryOf)));
   }
 
   rowOf(product: TillProduct): ProductRow {
@@ -80,55 +69,49 @@ export class Catalogue {
     return undefined;
   }
 
+  /** It is replaced whenever a product changes. */
+  get index(): ProductIndex {
+    while (!this.built) this.prepareSearch();
+    return this.built;
+  }
+
   /** By name or code, in name order. An empty query gives every product. */
   search(query: string, limit = Infinity): TillProduct[] {
-    const words = searchWords(query);
-    const found: TillProduct[] = [];
-    for (const { text, product } of this.sorted()) {
-      if (found.length >= limit) break;
-      if (matchesWords(text, words)) found.push(product);
-    }
+    const { index } = this;
+    const places = index.placesOf(query);
+    const found = new Array<TillProduct>(Math.min(limit, places.length));
+    for (let at = 0; at < found.length; at++) found[at] = index.products[places[at]!]!;
     return found;
   }
 
   /** As `search`, with names that start with the query first. */
   suggest(query: string, limit: number): TillProduct[] {
-    const index = this.sorted();
-    const start = fold(query.trim());
-    let first = 0;
-    for (let end = index.length; first < end;) {
-      const middle = (first + end) >> 1;
-      if (index[middle]!.text < start) first = middle + 1;
-      else end = middle;
-    }
-    const leading = index
-      .slice(first, first + limit)
-      .filter(({ text }) => text.startsWith(start))
-      .map(({ product }) => product);
+    const leading = this.index.startingWith(query, limit);
     const others = leading.length < limit ? this.search(query, limit) : [];
     return [...new Set([...leading, ...others])].slice(0, limit);
   }
 
   /** Does a small part of the work that the first search would do. False once there is none left. */
   prepareSearch(): boolean {
-    if (this.index) return false;
+    if (this.built) return false;
     this.draft ??= { entries: [], rest: this.products.values() };
     const { entries, rest } = this.draft;
-    for (let count = 0; count < INDEX_STEP; count++) {
+    const step: IndexEntry[] = [];
+    while (step.length < INDEX_STEP) {
       const next = rest.next();
-      if (next.done) {
-        this.index = entries.filter(({ product }) => this.products.get(product.id) === product).sort(byText);
-        this.draft = undefined;
-        return false;
-      }
-      entries.push(entryOf(next.value));
+      if (next.done) break;
+      step.push(entryOf(next.value));
     }
-    return true;
+    entries.push(...step.sort(byText));
+    if (step.length === INDEX_STEP) return true;
+    this.built = this.indexOf(entries);
+    this.draft = undefined;
+    return false;
   }
 
-  private sorted(): SearchEntry[] {
-    while (!this.index) this.prepareSearch();
-    return this.index;
+  /** The entries come in sorted runs, which the sort only has to merge. */
+  private indexOf(entries: readonly IndexEntry[]): ProductIndex {
+    return new ProductIndex(entries.filter(({ product }) => !this.replaced.has(product)).sort(byText));
   }
 
   private put(row: ProductRow): TillProduct {
@@ -155,6 +138,7 @@ export class Catalogue {
     const product = this.products.get(id);
     if (!product) return;
     this.products.delete(id);
+    this.replaced.add(product);
     // A code may already have moved to another product in the same batch.
     for (const key of product.barcodes.map(barcodeKey))
       if (this.byKey.get(key) === product) this.byKey.delete(key);

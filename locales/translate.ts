@@ -30,8 +30,11 @@ let bundles = 0;
 function register(text: Strings, language: Language): Translate<string> {
   const ns = `strings${bundles++}`;
   i18n.addResourceBundle(language, ns, text[language]);
+  // A list asks for the same few texts in every row, and i18next is slow to find them.
+  const plain: Record<string, string> = Object.create(null);
   return (key, values) => {
-    const count = typeof values?.count === 'number' ? values.count : undefined;
+    if (!values) return (plain[key] ??= i18n.t(key, { lng: language, ns }));
+    const count = typeof values.count === 'number' ? values.count : undefined;
     return i18n.t(key, { lng: language, ns, count, replace: values });
   };
 }

@@ -1,6 +1,5 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { Empty, LoadFailure, Loading } from '@/components/ui/Placeholders';
 import { Text } from '@/components/ui/Text';
 import type { Catalogue, TillProduct } from '@/domain/catalogue';
@@ -65,10 +64,6 @@ export function OnSaleList({ query, categoryId }: ListFilters): ReactElement {
     () => ({ revision, items: matching(catalogue, { query, categoryId }) }),
     [catalogue, revision, query, categoryId],
   );
-  const list = useRef<FlashListRef<TillProduct>>(null);
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query, categoryId]);
 
   if (!ready) return failure ? <LoadFailure error={failure} onRetry={till.replica.pull} /> : <Loading />;
   return (
@@ -77,7 +72,7 @@ export function OnSaleList({ query, categoryId }: ListFilters): ReactElement {
         {t('count', { count: items.length, total: format.count(items.length) })}
       </Text>
       <ProductTable
-        ref={list}
+        topic={`${categoryId}:${query}`}
         items={items}
         levelOf={levelOf}
         empty={<Nothing {...{ query, categoryId }} />}

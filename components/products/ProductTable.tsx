@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { levelTone, StockBadge } from '@/components/stock/StockBadge';
+import { useCategoryNames } from '@/components/stock/useCategoryNames';
 import { Badge } from '@/components/ui/Badge';
 import { DataTable, type TableColumn } from '@/components/ui/DataTable';
 import { Row } from '@/components/ui/Flex';
@@ -9,14 +10,13 @@ import type { VirtualListProps } from '@/components/ui/VirtualList';
 import type { TillProduct } from '@/domain/catalogue';
 import type { Milli } from '@/domain/quantity';
 import { stockStatus } from '@/domain/stock';
-import { useCategories } from '@/hooks/useCategories';
 import { useFormat } from '@/hooks/useFormat';
 import { useStrings } from '@/hooks/useStrings';
 import { commonStrings } from '@/locales/common';
 import { productStrings } from '@/locales/products';
 import { useCan } from '@/stores/account';
 
-interface Props extends Pick<VirtualListProps<TillProduct>, 'items' | 'empty' | 'onLoadMore' | 'ref'> {
+interface Props extends Pick<VirtualListProps<TillProduct>, 'items' | 'empty' | 'onLoadMore' | 'topic'> {
   /** Left out for archived products, whose levels the till does not hold. */
   levelOf?: (productId: string) => Milli;
 }
@@ -32,8 +32,7 @@ export function ProductTable({ levelOf, ...list }: Props): ReactElement {
   const common = useStrings(commonStrings);
   const format = useFormat();
   const mayEdit = useCan('editProducts');
-  const categories = useCategories();
-  const categoryNames = useMemo(() => new Map(categories.map(({ id, name }) => [id, name])), [categories]);
+  const categoryNames = useCategoryNames();
 
   const price = (product: TillProduct) => (product.askPrice ? t('asked') : format.money(product.salePrice));
   const level = ({ id, unit }: TillProduct) => levelOf && format.quantity(levelOf(id), unit);
@@ -52,7 +51,7 @@ export function ProductTable({ levelOf, ...list }: Props): ReactElement {
       key: 'category',
       title: common('category'),
       flex: 1.5,
-      cell: (product) => categoryNames.get(product.categoryId ?? ''),
+      cell: (product) => categoryNames.get(product.categoryId),
       tone: () => 'muted',
     },
     { key: 'price', title: t('price'), width: 130, numeric: true, strong: true, cell: price },

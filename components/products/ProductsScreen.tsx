@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
 import { ScanButton } from '@/components/scan/ScanButton';
@@ -49,7 +49,7 @@ export function ProductsScreen(): ReactElement {
   const mayEdit = useCan('editProducts');
   const categories = useCategories();
   const filters = useProductFilters();
-  const query = useDeferredValue(filters.query.trim());
+  const query = filters.query.trim();
   // The chosen category may have been deleted since.
   const categoryId = categories.find(({ id }) => id === filters.categoryId)?.id;
   const archived = mayEdit && filters.archived;

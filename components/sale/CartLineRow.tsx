@@ -13,7 +13,6 @@ import { useLevel } from '@/stores/replica';
 import { showDialog, useSelling } from '@/stores/selling';
 import { makeStyles, space, TARGET } from '@/theme';
 import { stepQuantity } from './actions';
-import { SKIPPED_OFF_SCREEN } from './off-screen';
 import { priceText } from './price-text';
 
 interface Props {
@@ -108,7 +107,6 @@ function RepeatHint({ productId }: { productId: string }): ReactElement | null {
 
 const useStyles = makeStyles(({ color }) => ({
   row: {
-    ...SKIPPED_OFF_SCREEN,
     flexDirection: 'row',
     // Large amounts or large text push the figures under the name.
     flexWrap: 'wrap',

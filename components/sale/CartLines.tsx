@@ -1,21 +1,23 @@
 import { memo, useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, type NativeScrollEvent } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, type NativeScrollEvent } from 'react-native';
 import { Empty } from '@/components/ui/Placeholders';
 import { useFormat } from '@/hooks/useFormat';
 import { useStrings } from '@/hooks/useStrings';
 import { saleStrings } from '@/locales/sale';
 import { useCarts } from '@/stores/cart';
 import { useSelling, useStep } from '@/stores/selling';
+import { space, TARGET } from '@/theme';
 import { CartLineRow } from './CartLineRow';
 
-const FIRST_ROWS = 120;
-const MORE_ROWS = 40;
+const LEAST_ROW_HEIGHT = TARGET + 2 * space.sm;
+const MORE_ROWS = 20;
 
 /** The newest line is on top, so a scan draws one row and needs no measuring. Far rows are drawn on the way down. */
 export const CartLines = memo(function CartLines(): ReactElement {
   const lines = useCarts(({ cart }) => cart.lines);
   const turn = lines[0]?.turn;
-  const [drawn, setDrawn] = useState(FIRST_ROWS);
+  const [further, setFurther] = useState(0);
+  const drawn = Math.ceil(useWindowDimensions().height / LEAST_ROW_HEIGHT) + 1 + further;
   const list = useRef<ScrollView>(null);
   const scrolled = useRef(false);
   // The rows go once Payment has been painted, so that Confirm neither updates nor removes them.
@@ -31,8 +33,8 @@ export const CartLines = memo(function CartLines(): ReactElement {
   const onScroll = ({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) => {
     scrolled.current = contentOffset.y > 0;
     const nearEnd = contentOffset.y + 3 * layoutMeasurement.height > contentSize.height;
-    if (!scrolled.current) setDrawn(FIRST_ROWS);
-    else if (nearEnd && drawn < lines.length) setDrawn(drawn + MORE_ROWS);
+    if (!scrolled.current) setFurther(0);
+    else if (nearEnd && drawn < lines.length) setFurther(further + MORE_ROWS);
   };
   return (
     <ScrollView

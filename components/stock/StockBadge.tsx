@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { STOCK_ACCENT } from '@/components/ui/meanings';
 import type { Tone } from '@/components/ui/Text';
@@ -7,10 +7,10 @@ import type { StockStatus } from '@/domain/stock';
 import { useStrings } from '@/hooks/useStrings';
 import { commonStrings } from '@/locales/common';
 
-export function StockBadge({ status }: { status: StockStatus }): ReactElement {
+export const StockBadge = memo(function StockBadge({ status }: { status: StockStatus }): ReactElement {
   const t = useStrings(commonStrings);
   return <Badge label={t(`stock.${status}`)} accent={STOCK_ACCENT[status]} testID="stock-badge" />;
-}
+});
 
 /** A negative level is red wherever it is shown. */
 export function levelTone(level: Milli): Tone | undefined {

@@ -118,8 +118,7 @@ export function StockTable(props: StockListProps): ReactElement {
 
   return (
     <DataTable
-      // Another tab or order starts from its top.
-      key={[filter.tab, filter.order, filter.category].join()}
+      topic={[filter.tab, filter.order, filter.category, filter.query].join()}
       items={tabs[filter.tab]}
       extraData={tabs}
       keyOf={(product) => product.id}

@@ -56,13 +56,13 @@ export function useStockFilter(): [StockFilter, (change: Partial<StockFilter>) =
 
 /** The products that match, in each tab. A sale only rearranges them: it does not search again. */
 export function useStockTabs({ query, category, order }: StockFilter): StockTabs {
-  const catalogue = useReplica((state) => state.catalogue);
-  const revision = useReplica((state) => state.productsRevision);
+  const index = useReplica((state) => state.catalogue.index);
   const levelOf = useLevels();
-  const listing = useMemo(() => {
-    const found = catalogue.search(query).filter((product) => isInCategory(product, category));
-    return new StockListing(found, ORDERS[order]);
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- the catalogue changes in place
-  }, [catalogue, revision, query, category, order]);
-  return useMemo(() => listing.arrange(levelOf), [listing, levelOf]);
+  const listing = useMemo(() => new StockListing(index.products, ORDERS[order]), [index, order]);
+  const places = useMemo(() => {
+    const found = index.placesOf(query);
+    if (category === ANY_CATEGORY) return found;
+    return found.filter((place) => isInCategory(index.products[place]!, category));
+  }, [index, query, category]);
+  return useMemo(() => listing.tabsOf(places, levelOf), [listing, places, levelOf]);
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useStrings } from '@/hooks/useStrings';
 import { kitStrings } from '@/locales/kit';
 import { makeStyles, space, TARGET, useLayout, useTheme } from '@/theme';
@@ -43,19 +43,26 @@ interface Props<Item> extends Omit<VirtualListProps<Item>, 'renderRow' | 'header
   inline?: boolean;
 }
 
+const cellLayouts = new Map<string, ViewStyle>();
+
+/** Each is registered once, as the web would otherwise convert it to CSS again for every cell. */
 function cellLayout({
   width,
   flex = 1,
   numeric,
 }: Pick<TableColumn<never>, 'width' | 'flex' | 'numeric'>): ViewStyle {
-  const size = width ? { width } : { flex };
-  return {
-    ...size,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    justifyContent: numeric ? 'flex-end' : 'flex-start',
-  };
+  const key = `${width} ${flex} ${numeric}`;
+  if (!cellLayouts.has(key)) {
+    const cell: ViewStyle = {
+      ...(width ? { width } : { flex }),
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: space.xs,
+      justifyContent: numeric ? 'flex-end' : 'flex-start',
+    };
+    cellLayouts.set(key, StyleSheet.create({ cell }).cell);
+  }
+  return cellLayouts.get(key)!;
 }
 
 export function DataTable<Item>({

@@ -1,5 +1,13 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from './Card';
 import { Loading } from './Placeholders';
@@ -21,8 +29,15 @@ export interface VirtualListProps<Item> extends Pick<
   loadingMore?: boolean;
   /** Without the card around it. */
   bare?: boolean;
+  /** Names the search or filter that gave the items. Another one starts from the top. */
+  topic?: string;
   ref?: Ref<FlashListRef<Item>>;
 }
+
+// FlashList lays out every item, and draws two more screens of rows. Until the user scrolls, a search needs neither.
+const UNSCROLLED_ITEMS = 200;
+const UNSCROLLED_DRAW_DISTANCE = 1;
+const DRAW_DISTANCE = 250;
 
 /** Draws only the rows in view. It fills its parent, so it belongs in `<Screen scroll={false}>`. */
 export function VirtualList<Item>({
@@ -35,13 +50,28 @@ export function VirtualList<Item>({
   onLoadMore,
   loadingMore,
   bare,
+  topic = '',
+  ref,
   ...rest
 }: VirtualListProps<Item>): ReactElement {
+  const scroller = useRef<FlashListRef<Item>>(null);
+  useImperativeHandle(ref, () => scroller.current!, []);
+  const [scrolledIn, setScrolledIn] = useState<string>();
+  const scrolled = scrolledIn === topic;
+  const data = useMemo(() => (scrolled ? items : items.slice(0, UNSCROLLED_ITEMS)), [items, scrolled]);
+  useEffect(() => {
+    if (scrolledIn !== undefined && !scrolled)
+      scroller.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrolledIn, scrolled]);
+
   const list = (
     <>
       {header}
       <FlashList
-        data={items}
+        ref={scroller}
+        data={data}
+        drawDistance={scrolled ? DRAW_DISTANCE : UNSCROLLED_DRAW_DISTANCE}
+        onScroll={({ nativeEvent }) => setScrolledIn(nativeEvent.contentOffset.y > 0 ? topic : undefined)}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => renderRow(item, index)}
         ListEmptyComponent={empty}
