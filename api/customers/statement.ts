@@ -3,7 +3,7 @@ import type { Actor } from '@/api/auth/actor';
 import { fetchPage, mapPage, type PageRequest } from '@/api/db/paging';
 import type { Db, Tables } from '@/api/db/tables';
 import { lookUp, namesIn, reversedIn } from '@/api/history/lookups';
-import { maySeeRecord, requireTimeCursor } from '@/api/history/scope';
+import { maySeeRecord } from '@/api/history/scope';
 import type { LedgerEntry } from '@/domain/contract/customers';
 import type { Page } from '@/domain/contract/endpoint';
 import type { Minor } from '@/domain/money';
@@ -35,7 +35,6 @@ export async function ledgerPage(
   customerId: string,
   request: PageRequest,
 ): Promise<Page<LedgerEntry>> {
-  requireTimeCursor(request);
   const customer = await requireCustomer(db, customerId);
   const entries = db.selectFrom('ledgerEntries').selectAll().where('customerId', '=', customerId);
   const page = await fetchPage(entries, request, ['at', 'id'], 'desc');

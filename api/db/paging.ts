@@ -15,11 +15,22 @@ export function writeCursor(key: unknown[]): string {
   return Buffer.from(JSON.stringify(key)).toString('base64url');
 }
 
-export function readCursor(cursor: string, length: number): KeyValue[] {
+/** Every other key that lists are ordered by is text. */
+const INTEGER_KEYS = ['at', 'createdAt', 'turn'];
+
+const columnOf = (key: string): string => key.slice(key.indexOf('.') + 1);
+
+/** PostgreSQL fails on text compared with a number, and on NUL. */
+function fits(key: string, value: unknown): boolean {
+  if (INTEGER_KEYS.includes(columnOf(key))) return Number.isSafeInteger(value);
+  return typeof value === 'string' && !value.includes('\0');
+}
+
+export function readCursor(cursor: string, keys: string[]): KeyValue[] {
   try {
     const values: unknown = JSON.parse(Buffer.from(cursor, 'base64url').toString());
-    const fits = (value: unknown): boolean => typeof value === 'string' || Number.isSafeInteger(value);
-    if (Array.isArray(values) && values.length === length && values.every(fits)) return values;
+    const hasEachKey = Array.isArray(values) && values.length === keys.length;
+    if (hasEachKey && keys.every((key, index) => fits(key, values[index]))) return values;
   } catch {
     // Refused below, like any other cursor that is not ours.
   }
@@ -40,13 +51,14 @@ export async function fetchPage<Schema, From extends keyof Schema, Row>(
   let page = columns.reduce((ordered, column) => ordered.orderBy(column, direction), query);
   if (cursor) {
     const past = sql.raw(direction === 'asc' ? '>' : '<');
-    page = page.where(
-      sql<SqlBool>`(${sql.join(columns)}) ${past} (${sql.join(readCursor(cursor, keys.length))})`,
+    const reached = readCursor(cursor, keys).map((value) =>
+      typeof value === 'number' ? sql`cast(${value} as bigint)` : value,
     );
+    page = page.where(sql<SqlBool>`(${sql.join(columns)}) ${past} (${sql.join(reached)})`);
   }
   const rows = await page.limit(limit + 1).execute();
   const last = rows.length > limit ? (rows[limit - 1] as Record<string, KeyValue>) : undefined;
-  const next = last && keys.map((key) => last[key.slice(key.indexOf('.') + 1)]);
+  const next = last && keys.map((key) => last[columnOf(key)]);
   return {
     data: rows.slice(0, limit),
     nextCursor: next ? writeCursor(next) : null,

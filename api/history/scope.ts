@@ -7,7 +7,7 @@ import type { Page } from '@/domain/contract/endpoint';
 import type { RecordFilter } from '@/domain/contract/history';
 import { spanOfDays, type Instant, type Span } from '@/domain/day';
 import { can } from '@/domain/permissions';
-import { forbidden, Refusal } from '@/domain/refusal';
+import { forbidden } from '@/domain/refusal';
 
 /** Which records a request may have. */
 export interface Scope extends Partial<Span> {
@@ -26,20 +26,12 @@ export function maySeeRecord(actor: Actor, record: { storeId: string; userId: st
   return theirs && actor.allowedStoreIds.includes(record.storeId);
 }
 
-/** Another list's cursor may start with text, which PostgreSQL cannot compare with a time. */
-export function requireTimeCursor({ cursor }: PageRequest): Instant | undefined {
-  if (!cursor) return undefined;
-  const [at] = readCursor(cursor, 2);
-  if (typeof at !== 'number') throw new Refusal('cursor_invalid', {}, { field: 'cursor' });
-  return at;
-}
-
 export async function scopeOf(db: Db, actor: Actor, filter: RecordFilter): Promise<Scope> {
   const { from, to, cashierId } = filter;
   const ownOnly = !can(actor.role, 'viewOthersRecords');
   if (ownOnly && cashierId && cashierId !== actor.id) throw forbidden();
   const { timeZone } = await loadBusiness(db);
-  const reached = requireTimeCursor(filter) ?? Infinity;
+  const reached = filter.cursor ? Number(readCursor(filter.cursor, ['at', 'id'])[0]) : Infinity;
   const end = to ? spanOfDays(to, to, timeZone).end : Infinity;
   return {
     storeIds: storesInScope(actor, filter.storeId),
