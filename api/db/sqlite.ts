@@ -1,8 +1,9 @@
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import type { Engine } from './engine';
+import { backgroundCheckpoints } from './sqlite-checkpoints';
 import { kyselyOver, type RunSql } from './sqlite-driver';
-import { backgroundReader } from './sqlite-reader';
+import { connectionOnThread } from './sqlite-thread';
 
 export const IN_MEMORY = ':memory:';
 const CACHED_STATEMENTS = 500;
@@ -12,12 +13,15 @@ export const PRAGMAS = [
   'journal_mode = WAL',
   'synchronous = FULL',
   'fullfsync = ON',
-  'wal_autocheckpoint = 10000',
   'temp_store = MEMORY',
-  'cache_size = -32000',
+  'cache_size = -16000',
 ];
+/** `backgroundCheckpoints` does that work. A log that a long read has stretched is cut back to 64 MB. */
+const WRITER_PRAGMAS = [...PRAGMAS, 'wal_autocheckpoint = 0', `journal_size_limit = ${64 * 2 ** 20}`];
+/** Each commit empties a reader's cache, so a large one would buy nothing. */
+const READER = { readonly: true, pragmas: ['cache_size = -4000'] };
 
-function cachingRunner(connection: Sqlite.Database): RunSql {
+function cachingRunner(connection: Sqlite.Database, onCommit: () => void): RunSql {
   const statements = new Map<string, Sqlite.Statement>();
   return async (text, parameters) => {
     let statement = statements.get(text);
@@ -26,16 +30,29 @@ function cachingRunner(connection: Sqlite.Database): RunSql {
       statements.set(text, (statement = connection.prepare(text)));
     }
     if (statement.reader) return { rows: statement.all(parameters) };
-    return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+    const { changes } = statement.run(parameters);
+    if (text === 'commit') onCommit();
+    return { rows: [], numAffectedRows: BigInt(changes) };
   };
 }
 
 export function sqliteEngine(file: string): Engine {
   const connection = new Sqlite(file);
-  for (const pragma of PRAGMAS) connection.pragma(pragma);
-  const db = kyselyOver(cachingRunner(connection), () => connection.close());
-  const backgroundDb = file === IN_MEMORY ? db : backgroundReader(file);
-  const asideDb = file === IN_MEMORY ? db : backgroundReader(file);
+  for (const pragma of WRITER_PRAGMAS) connection.pragma(pragma);
+  const db = kyselyOver(
+    cachingRunner(connection, () => checkpoints.consider()),
+    () => connection.close(),
+  );
+  const backgroundDb = file === IN_MEMORY ? db : connectionOnThread(file, READER);
+  const asideDb = file === IN_MEMORY ? db : connectionOnThread(file, READER);
+  const helper = connectionOnThread(file, { readonly: false, pragmas: PRAGMAS });
+  const logState = connection.prepare<[], { log: number }>('pragma wal_checkpoint(noop)');
+  const checkpoints = backgroundCheckpoints({
+    file,
+    writer: db,
+    helper,
+    logLength: () => logState.get()!.log,
+  });
 
   return {
     name: 'sqlite',
@@ -57,10 +74,13 @@ export function sqliteEngine(file: string): Engine {
       },
     },
     async close() {
+      await checkpoints.stop();
+      await helper.destroy();
       await backgroundDb.destroy();
       await asideDb.destroy();
       await db.destroy();
       connection.close();
+      await checkpoints.release();
     },
   };
 }
