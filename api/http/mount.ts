@@ -4,6 +4,7 @@ import { authenticate, requirePermission, requireStore, type Actor } from '@/api
 import type { Endpoint } from '@/domain/contract/endpoint';
 import { id } from '@/domain/contract/fields';
 import { TILL_HEADER } from '@/domain/contract/sync';
+import { isLongList, streamList } from './long-list';
 import type { Route, Services } from './route';
 
 declare module 'fastify' {
@@ -44,12 +45,14 @@ export function mount(app: FastifyInstance, { endpoint, handle }: Route, service
     schema: schemaOf(endpoint),
     bodyLimit: endpoint.uploadLimit,
     onRequest: admit,
-    async handler(request) {
+    async handler(request, response) {
       const { actor, params, query, body } = request;
       for (const storeId of [endpoint.query && storeIdIn(query), endpoint.body && storeIdIn(body)]) {
         if (actor && storeId) requireStore(actor, storeId);
       }
       const reply = await handle({ ...services, actor, params, query, body, request } as never);
+      if (endpoint.paged && isLongList(reply))
+        return response.type('application/json').send(streamList(endpoint, reply));
       return endpoint.paged ? reply : { data: reply };
     },
   });

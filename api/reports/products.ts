@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { fetchPage } from '@/api/db/paging';
 import type { Db, Tables } from '@/api/db/tables';
@@ -11,45 +12,36 @@ import { SALE_REASONS } from '@/domain/stock';
 import type { Findings, ReportScope } from './scope';
 
 const PRODUCTS_A_QUERY = 1000;
+const DESCRIPTION = ['products.id', 'name', 'barcodes', 'categoryId', 'unit', 'state'] as const;
 
-type Described = Pick<Tables['products'], 'id' | 'name' | 'barcodes' | 'categoryId' | 'unit' | 'state'> & {
-  quantity: Milli;
-};
+type Described = Pick<Tables['products'], 'id' | 'name' | 'barcodes' | 'categoryId' | 'unit' | 'state'>;
 
-/** SQLite keeps the order of a cross join, so each product's rows come together and nothing is sorted. */
-const eachProduct = (db: Db) =>
-  db
-    .selectFrom('products')
-    .select(['products.id', 'name', 'barcodes', 'categoryId', 'unit', 'state'])
-    .groupBy('products.id');
-
-/** Reads a page at a time, so that sales are served between pages. */
-async function collect<From extends keyof Tables, Found extends Described, Figures>(
-  db: Db,
-  query: SelectQueryBuilder<Tables, From, Found>,
-  figuresOf: (found: Found) => Figures,
-): Promise<(ReportedProduct & Figures)[]> {
+async function describer(db: Db): Promise<(found: Described, quantity: Milli) => ReportedProduct> {
   const categories = await db.selectFrom('categories').select(['id', 'name']).execute();
   const categoryNames = new Map<string | null, string>(categories.map(({ id, name }) => [id, name]));
-  const rows: (ReportedProduct & Figures)[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await fetchPage(query, { limit: PRODUCTS_A_QUERY, cursor }, ['products.id']);
-    for (const found of page.data) {
-      rows.push({
-        productId: found.id,
-        name: found.name,
-        barcode: (JSON.parse(found.barcodes) as string[])[0] ?? null,
-        category: categoryNames.get(found.categoryId) ?? null,
-        unit: found.unit,
-        archived: found.state !== 'active',
-        quantity: found.quantity,
-        ...figuresOf(found),
-      });
-    }
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return rows;
+  return (found, quantity) => ({
+    productId: found.id,
+    name: found.name,
+    barcode: (JSON.parse(found.barcodes) as string[])[0] ?? null,
+    category: categoryNames.get(found.categoryId) ?? null,
+    unit: found.unit,
+    archived: found.state !== 'active',
+    quantity,
+  });
+}
+
+/** Sales are served between pages, and the database reads the next page while this one is handled. */
+async function forEachPage<From extends keyof Tables, Found>(
+  query: SelectQueryBuilder<Tables, From, Found>,
+  handle: (page: Found[]) => void,
+): Promise<void> {
+  const pageAt = (cursor?: string) => fetchPage(query, { limit: PRODUCTS_A_QUERY, cursor }, ['products.id']);
+  let page = await pageAt();
+  while (page.nextCursor) {
+    const { data } = page;
+    [page] = await Promise.all([pageAt(page.nextCursor), nextTurn().then(() => handle(data))]);
+  }
+  handle(page.data);
 }
 
 /** Each sale or refund line has a movement with its net amount and cost, and one index holds all of those. */
@@ -57,20 +49,20 @@ export async function topProducts(
   db: Db,
   { storeIds, span }: ReportScope,
 ): Promise<Findings<ProductRow, Record<'netSales' | 'costOfGoods' | 'grossProfit', Minor>>> {
-  const sold = eachProduct(db)
+  // SQLite keeps the order of a cross join, so each product's movements come together and nothing is sorted.
+  const sold = db
+    .selectFrom('products')
     .crossJoin('stockMovements')
     .whereRef('productId', '=', 'products.id')
     .where('storeId', 'in', storeIds)
     .where('at', '>=', span.start)
     .where('at', '<', span.end)
-    .where(
-      sql<boolean>`(${sql.join(
-        SALE_REASONS.map((reason) => sql`reason = ${sql.lit(reason)}`),
-        sql` or `,
-      )})`,
-    )
+    // Only sales and refunds have revenue, and a number is quicker to test than a text.
+    .where((eb) => eb('revenue', '<>', 0).or('reason', 'in', SALE_REASONS))
+    .groupBy('products.id')
+    .select(DESCRIPTION)
     .select([
-      sql<Milli>`0 - ${summed('delta')}`.as('quantity'),
+      summed('delta').as('moved'),
       summed('revenue').as('netSales'),
       summed('cost').as('costOfGoods'),
     ]);
@@ -79,13 +71,17 @@ export async function topProducts(
     costOfGoods,
     grossProfit: netSales - costOfGoods,
   });
-  const rows = await collect(db, sold, withProfit);
+
+  const describe = await describer(db);
+  const rows: ProductRow[] = [];
+  await forEachPage(sold, (page) => {
+    for (const found of page) rows.push(Object.assign(describe(found, 0 - found.moved), withProfit(found)));
+  });
+  const netSales = sumOf(rows, (row) => row.netSales);
+  const costOfGoods = sumOf(rows, (row) => row.costOfGoods);
   return {
     rows: rows.sort((a, b) => b.netSales - a.netSales),
-    totals: withProfit({
-      netSales: sumOf(rows, (row) => row.netSales),
-      costOfGoods: sumOf(rows, (row) => row.costOfGoods),
-    }),
+    totals: withProfit({ netSales, costOfGoods }),
   };
 }
 
@@ -106,19 +102,29 @@ export async function stockValue(
     select ${summed('delta')} from "stockMovements" as later
     where later."storeId" = "stockLevels"."storeId" and later."productId" = "stockLevels"."productId"
       and later.at >= ${span.end})`;
-  const stocked = eachProduct(db)
-    .crossJoin('stockLevels')
-    .whereRef('productId', '=', 'products.id')
-    .where('storeId', 'in', storeIds)
-    .where('state', '<>', 'deleted')
-    .where(level, '>', 0)
-    .select(['costPrice', 'salePrice', summed(level).as('quantity')]);
-  const rows = await collect(db, stocked, ({ quantity, costPrice, salePrice }) => ({
-    costPrice,
-    salePrice,
-    costValue: amountFor(quantity, costPrice),
-    saleValue: amountFor(quantity, salePrice),
-  }));
+  const describe = await describer(db);
+  const stocked = new Map<string, StockRow>();
+  for (const storeId of storeIds) {
+    const shelves = db
+      .selectFrom('products')
+      .crossJoin('stockLevels')
+      .whereRef('productId', '=', 'products.id')
+      .where('storeId', '=', storeId)
+      .where('state', '<>', 'deleted')
+      .select([...DESCRIPTION, 'costPrice', 'salePrice', level.as('level')]);
+    await forEachPage(shelves, (page) => {
+      for (const shelf of page.filter((one) => one.level > 0)) {
+        const { id, costPrice, salePrice } = shelf;
+        const quantity = shelf.level + (stocked.get(id)?.quantity ?? 0);
+        const [costValue, saleValue] = [amountFor(quantity, costPrice), amountFor(quantity, salePrice)];
+        stocked.set(
+          id,
+          Object.assign(describe(shelf, quantity), { costPrice, salePrice, costValue, saleValue }),
+        );
+      }
+    });
+  }
+  const rows = [...stocked.values()];
   return {
     rows: rows.sort((a, b) => b.costValue - a.costValue),
     totals: { costValue: totalValue(rows, 'costValue'), saleValue: totalValue(rows, 'saleValue') },

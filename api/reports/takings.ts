@@ -2,10 +2,12 @@ import type { Db } from '@/api/db/tables';
 import { refundsIn, salesIn, summed } from '@/api/summary/sources';
 import { addUp, refundGroupsIn, SALES_SUMS, splitTakings, totalsOf } from '@/api/summary/takings';
 import type { DayRow, SalesFigures, StaffRow } from '@/domain/contract/reports';
+import type { Day } from '@/domain/day';
 import { sumOf } from '@/domain/fixed-point';
 import type { Minor } from '@/domain/money';
 import { averageBasketOf } from '@/domain/summary/basket';
-import { tradingDays, type Findings, type ReportScope } from './scope';
+import { dayByDay, daysOfTrade } from './days';
+import type { Findings, ReportScope } from './scope';
 
 type Totals = ReturnType<typeof totalsOf>;
 
@@ -14,49 +16,45 @@ const withBasket = <Row extends Totals>(row: Row): Row & { averageBasket: Minor 
   averageBasket: averageBasketOf(row),
 });
 
-function salesFiguresOf(totals: Totals, costOfGoods: Minor): SalesFigures {
-  return {
-    ...withBasket(totals),
-    returns: addUp([totals.returns, totals.voids]),
-    costOfGoods,
-    grossProfit: totals.netSales - costOfGoods,
-  };
-}
-
 export async function salesByDay(db: Db, scope: ReportScope): Promise<Findings<DayRow, SalesFigures>> {
-  const rows: DayRow[] = [];
-  const sales = [];
-  for await (const { date, day } of tradingDays(db, scope)) {
-    const sold = await salesIn(db, day)
-      .select([...SALES_SUMS, summed('cost').as('cost')])
-      .executeTakeFirstOrThrow();
-    const returned = await refundsIn(db, day)
+  const days = await daysOfTrade(db, scope);
+  const sales = await dayByDay(days, (day) =>
+    salesIn(db, day).select([...SALES_SUMS, summed('cost').as('cost')]),
+  );
+  const refunds = await dayByDay(days, (day) => refundGroupsIn(db, day));
+  const returnedGoods = await dayByDay(days, (day) =>
+    refundsIn(db, day)
       .innerJoin('refundLines', 'refundId', 'refunds.id')
-      .select(summed('refundLines.cost').as('cost'))
-      .executeTakeFirstOrThrow();
-    const totals = totalsOf([sold], await refundGroupsIn(db, day));
-    rows.push({ date, ...salesFiguresOf(totals, sold.cost - returned.cost) });
-    sales.push(sold);
+      .select(summed('refundLines.cost').as('cost')),
+  );
+
+  function figuresOf(dates: Day[]): SalesFigures {
+    const costIn = (goods: (date: Day) => { cost: Minor }[]): Minor =>
+      sumOf(dates.flatMap(goods), (one) => one.cost);
+    const totals = totalsOf(dates.flatMap(sales), dates.flatMap(refunds));
+    const costOfGoods = costIn(sales) - costIn(returnedGoods);
+    const returns = addUp([totals.returns, totals.voids]);
+    return { ...withBasket(totals), returns, costOfGoods, grossProfit: totals.netSales - costOfGoods };
   }
-  const costOfGoods = sumOf(rows, (row) => row.costOfGoods);
-  return { rows, totals: salesFiguresOf(totalsOf(sales, await refundGroupsIn(db, scope)), costOfGoods) };
+
+  const dates = days.map((day) => day.date);
+  const rows = dates.map((date) => ({ date, ...figuresOf([date]) }));
+  return { rows: rows.filter((row) => row.salesCount + row.returns.count > 0), totals: figuresOf(dates) };
 }
 
 export async function staffPerformance(
   db: Db,
   scope: ReportScope,
 ): Promise<Findings<StaffRow, Omit<StaffRow, 'id' | 'name'>>> {
-  const sales = [];
   // Grouping sorts, and many small sorts are quicker than one of the whole period.
-  for await (const { day } of tradingDays(db, scope)) {
-    sales.push(
-      ...(await salesIn(db, day)
-        .select(['cashierId', ...SALES_SUMS])
-        .groupBy('cashierId')
-        .execute()),
-    );
-  }
-  const refunds = await refundGroupsIn(db, scope);
+  const days = await daysOfTrade(db, scope);
+  const salesOn = await dayByDay(days, (day) =>
+    salesIn(db, day)
+      .select(['cashierId', ...SALES_SUMS])
+      .groupBy('cashierId'),
+  );
+  const sales = days.flatMap((day) => salesOn(day.date));
+  const refunds = await refundGroupsIn(db, scope).execute();
   const cashiers = await splitTakings(db, 'cashierId', sales, refunds);
   return { rows: cashiers.map(withBasket), totals: withBasket(totalsOf(sales, refunds)) };
 }

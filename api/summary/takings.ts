@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
-import type { Db } from '@/api/db/tables';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Db, Tables } from '@/api/db/tables';
 import { namesIn } from '@/api/history/lookups';
 import type { Tally } from '@/domain/contract/registers';
 import type { DailySummary, Takings } from '@/domain/contract/summary';
@@ -20,7 +20,10 @@ export const SALES_SUMS = [
   summed('discountTotal').as('discounts'),
 ] as const;
 
-export function refundGroupsIn(db: Db, scope: Scope): Promise<RefundGroup[]> {
+export function refundGroupsIn(
+  db: Db,
+  scope: Scope,
+): SelectQueryBuilder<Tables, 'refunds' | 'sales', RefundGroup> {
   return refundsIn(db, scope)
     .select([
       'refunds.storeId',
@@ -29,8 +32,7 @@ export function refundGroupsIn(db: Db, scope: Scope): Promise<RefundGroup[]> {
       counted.as('count'),
       summed('refunds.total').as('total'),
     ])
-    .groupBy(['refunds.storeId', 'cashierId', 'kind'])
-    .execute();
+    .groupBy(['refunds.storeId', 'cashierId', 'kind']);
 }
 
 export function addUp(groups: Tally[]): Tally {
@@ -79,7 +81,7 @@ export async function takingsOf(
     .select(['storeId', 'cashierId', halfHour.as('halfHour'), ...SALES_SUMS])
     .groupBy(['storeId', 'cashierId', 'halfHour'])
     .execute();
-  const refunds = await refundGroupsIn(db, scope);
+  const refunds = await refundGroupsIn(db, scope).execute();
 
   const soldIn = (hour: Span): Tally[] =>
     sales.filter((group) => {
