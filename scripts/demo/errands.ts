@@ -27,10 +27,10 @@ async function receiveDelivery(tx: Tx, { shop, storeId }: Shift): Promise<void> 
   await saveDelivery(tx, shop.manager, { clientRef: newId(), storeId, lines });
 }
 
-async function collectHalfADebt(tx: Tx, { shop, cashier, sessionId, dice }: Shift): Promise<void> {
-  const { id, balance } = await requireCustomer(tx.db, dice.pick(shop.customerIds));
+async function collectHalfADebt(tx: Tx, { shop, cashier, sessionId, random }: Shift): Promise<void> {
+  const { id, balance } = await requireCustomer(tx.db, random.pick(shop.customerIds));
   const amount = Math.floor(balance / 2 / LIRA) * LIRA;
-  const method = dice.pick(['cash', 'cash', 'card', 'transfer'] as const);
+  const method = random.pick(['cash', 'cash', 'card', 'transfer'] as const);
   if (amount > 0) await collect(tx, cashier, id, { clientRef: newId(), sessionId, amount, method });
 }
 
@@ -46,8 +46,8 @@ const voidTheSale: Errand = (tx, { shop }, { id }) =>
 
 const entry =
   (type: CashEntryInput['type'], category: string, method: CashEntryInput['method'], lira: number): Errand =>
-  (tx, { shop, storeId, sessionId, dice }) => {
-    const amount = (lira + dice.below(lira)) * LIRA;
+  (tx, { shop, storeId, sessionId, random }) => {
+    const amount = (lira + random.below(lira)) * LIRA;
     return createEntry(tx, shop.manager, {
       clientRef: newId(),
       storeId,

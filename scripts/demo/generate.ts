@@ -1,7 +1,7 @@
 import { openDatabase } from '@/api/db/open';
+import { seededRandom } from '@/bench/shop/random';
 import { dayOf, shiftDay, spanOfDays, type Instant } from '@/domain/day';
 import { ROLES } from '@/domain/permissions';
-import { seededDice } from './dice';
 import { emailOf, setUpShop } from './set-up';
 import { tradeForADay } from './trading-day';
 
@@ -20,7 +20,7 @@ interface Demo {
 /** Writes a made-up shop and its last three weeks, through the server's own rules. */
 export async function generateShop({ file, passwordHash, now, timeZone }: Demo): Promise<void> {
   const database = await openDatabase({ file }, () => now);
-  const dice = seededDice(SEED);
+  const random = seededRandom(SEED);
   function midnightOf(daysAgo: number): Instant {
     const day = shiftDay(dayOf(now, timeZone), -daysAgo);
     return spanOfDays(day, day, timeZone).start;
@@ -31,7 +31,7 @@ export async function generateShop({ file, passwordHash, now, timeZone }: Demo):
       setUpShop({ ...tx, now: midnightOf(DAYS_OF_HISTORY) }, timeZone, passwordHash),
     );
     for (let daysAgo = DAYS_OF_HISTORY; daysAgo >= 0; daysAgo--) {
-      const day = { shop, dice, midnight: midnightOf(daysAgo), daysAgo };
+      const day = { shop, random, midnight: midnightOf(daysAgo), daysAgo };
       for (const branch of shop.branches) await database.write((tx) => tradeForADay(tx, branch, day));
     }
   } finally {

@@ -36,7 +36,8 @@ export interface Shop {
 export const emailOf = (name: string): string => `${name}@example.com`;
 
 /** What a full shelf holds: more than a week's sales, unless it is meant to run low. */
-export const fullLevelOf = ({ demand, ends }: Good): Milli => (ends ? 10 : 20 + 14 * demand) * ONE;
+export const fullLevelOf = ({ demand, unit, ends }: Good): Milli =>
+  (ends ? 10 : 20 + (unit ? 6 : 14) * demand) * ONE;
 
 async function addProducts(tx: Tx, userId: string): Promise<Product[]> {
   const products: Product[] = [];
