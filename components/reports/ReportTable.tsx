@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { DataTable, type TableColumn } from '@/components/ui/DataTable';
 import { Column } from '@/components/ui/Flex';
 import type { ListRowProps } from '@/components/ui/ListRow';
@@ -7,11 +7,12 @@ import { Text, type Tone } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useStrings } from '@/hooks/useStrings';
 import { reportStrings } from '@/locales/reports';
-import { space } from '@/theme';
+import { columnWidth, space } from '@/theme';
 
 export const ROWS_SHOWN = 100;
-const DIGIT_WIDTH = 9;
-const NARROWEST_FIGURE = 84;
+const DIGIT_WIDTH = 9.5;
+/** Of the window, for each column of figures at the least. */
+const FIGURE_SHARE = 0.09;
 
 export interface TableRow extends Pick<ListRowProps, 'title' | 'subtitle'> {
   key: string;
@@ -44,6 +45,7 @@ function subjectOf({ title, subtitle }: TableRow): ReactElement {
 export function ReportTable({ table, rowCount }: { table: Table; rowCount: number }): ReactElement {
   const t = useStrings(reportStrings);
   const format = useFormat();
+  const width = Math.min(useWindowDimensions().width, columnWidth.page);
   const { rows } = table;
   const [subject = '', ...headings] = table.headings;
   const figures = headings.map((title, index): TableColumn<TableRow> => ({
@@ -51,7 +53,10 @@ export function ReportTable({ table, rowCount }: { table: Table; rowCount: numbe
     title,
     numeric: true,
     // As wide as its longest figure, so that it is the names that give way.
-    width: Math.max(NARROWEST_FIGURE, ...rows.map((row) => row.figures[index]!.text.length * DIGIT_WIDTH)),
+    width: Math.max(
+      width * FIGURE_SHARE,
+      ...rows.map((row) => row.figures[index]!.text.length * DIGIT_WIDTH),
+    ),
     strong: rows[0]?.figures[index]!.strong,
     tone: (row) => row.figures[index]!.tone,
     cell: (row) => row.figures[index]!.text,

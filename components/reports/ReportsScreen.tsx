@@ -1,6 +1,5 @@
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
-import { joinWords } from '@/components/history/record-words';
 import { usePeriodInAddress } from '@/components/history/usePeriodInAddress';
 import { Screen } from '@/components/layout/Screen';
 import { Card } from '@/components/ui/Card';
@@ -119,6 +118,7 @@ export function ReportsScreen(): ReactElement {
   return (
     <Screen
       title={common('section.reports')}
+      subtitle={place}
       actions={
         <>
           <RefreshButton label={own('refresh')} refresh={refresh} />
@@ -134,13 +134,14 @@ export function ReportsScreen(): ReactElement {
         <Hero
           lead={view?.headline.label ?? title}
           figure={view?.headline.value ?? (error ? '—' : undefined)}
-          caption={joinWords(days.map((day) => format.day(day)).join(' – '), place)}
+          caption={days.map((day) => format.day(day)).join(' – ')}
           testID="report-total"
         />
       }
       onRefresh={refresh}
     >
       <ChipRow
+        wrap
         label={own('report')}
         options={REPORT_KEYS.map((value) => ({ value, label: own(`name.${value}`) }))}
         value={name}

@@ -151,10 +151,8 @@ const VIEWS: { [Key in ReportKey]: (report: ReportOf<Key>, words: ReportWording)
           phone: {
             value: label,
             valueTone: mood,
-            remark: joinWords(
-              `${t('expected')} ${format.money(row.expectedCash)}`,
-              countedCash !== null && `${t('counted')} ${format.money(countedCash)}`,
-            ),
+            detail: countedCash === null ? undefined : `${t('counted')} ${format.money(countedCash)}`,
+            remark: `${t('expected')} ${format.money(row.expectedCash)}`,
           },
         };
       }),
