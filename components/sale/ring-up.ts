@@ -1,5 +1,5 @@
 import { toast } from '@/components/ui/Toast';
-import { addProduct } from '@/domain/cart';
+import { addProduct, quantityInCart } from '@/domain/cart';
 import type { ScanMatch, TillProduct } from '@/domain/catalogue';
 import { scale } from '@/domain/fixed-point';
 import { ONE, type Milli } from '@/domain/quantity';
@@ -14,7 +14,7 @@ import { signalScan } from '@/services/scanner/signal';
 import { carts } from '@/stores/cart';
 import { currentLanguage } from '@/stores/preferences';
 import { backToCart, currentStep, useSelling } from '@/stores/selling';
-import { showError } from './actions';
+import { cartInHand, showError } from './actions';
 import { chosenIndex, resultsFor } from './search';
 
 const LOOKS_LIKE_CODE = /^\S*\d\S*$/;
@@ -67,6 +67,10 @@ function reportMiss({ source, code }: Scan): void {
   }
 }
 
+/** A read that was refused, or whose line is gone, was not counted, so the next one is no repeat. */
+const isRungUp = ({ id }: TillProduct): boolean =>
+  quantityInCart(cartInHand(), id) > 0 || useSelling.getState().asks.some(({ product }) => product.id === id);
+
 export function takeScan(scan: Scan): void {
   const step = currentStep();
   // The camera is out of sight then, and may still be looking at the goods just sold.
@@ -80,7 +84,7 @@ export function takeScan(scan: Scan): void {
 
   const match = lookUpScan(scan);
   // A quantity typed first shows that a second read is meant.
-  if (match && !repeats.admit(scan) && !scan.times) {
+  if (match && !repeats.admit(scan) && !scan.times && isRungUp(match.product)) {
     signalScan('repeat');
     return useSelling.setState({ repeatedId: match.product.id });
   }

@@ -71,6 +71,15 @@ test('Acceptance 2: a code scanned twice within a second counts once, and says s
   await expect(page.getByTestId('cart-line-quantity')).toHaveText('2');
 });
 
+test('a code read again straight after a refusal is no repeat', async ({ shop, visit, page }) => {
+  await addMilk(shop);
+  await startSelling(shop, visit);
+  await scan(page, `0.5*${MILK}`);
+  await scan(page, MILK);
+  await expect(page.getByText('Pieces are whole numbers')).toBeVisible();
+  await expect(page.getByTestId('cart-line-quantity')).toHaveText('1');
+});
+
 test('Acceptance 4: a keyboard sale of 3 leaves 7, and a scan on the receipt starts the next', async ({
   shop,
   visit,
