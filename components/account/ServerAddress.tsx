@@ -1,36 +1,30 @@
 import { useState, type ReactElement } from 'react';
-import { FormFailure, FormText } from '@/components/form/fields';
+import { FormText } from '@/components/form/fields';
+import { FormSheet } from '@/components/form/FormSheet';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Dialog } from '@/components/ui/Dialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { serverAddressInput } from '@/domain/server-link';
 import { useStrings } from '@/hooks/useStrings';
 import { accountStrings } from '@/locales/account';
-import { commonStrings } from '@/locales/common';
 import { serverAddressIsSetting } from '@/services/server-address';
 import { chooseServerAddress, useServerAddress } from '@/stores/account';
 
 export function ServerAddressDialog({ onClose }: { onClose: () => void }): ReactElement {
   const t = useStrings(accountStrings);
-  const common = useStrings(commonStrings);
-  const { form, submit, saving, dirty } = useSchemaForm(
-    serverAddressInput,
-    { address: useServerAddress() },
-    async ({ address }) => {
-      await chooseServerAddress(address);
-      onClose();
-    },
-  );
+  const state = useSchemaForm(serverAddressInput, { address: useServerAddress() }, async ({ address }) => {
+    await chooseServerAddress(address);
+    onClose();
+  });
+  const { form, submit } = state;
   return (
-    <Dialog
+    <FormSheet
+      worksOffline
+      state={state}
       title={t('server')}
       hint={t('serverHint')}
       icon="server-outline"
-      dirty={dirty}
       onClose={onClose}
-      footer={<Button grow label={common('save')} busy={saving} onPress={submit} />}
     >
       <FormText
         form={form}
@@ -44,8 +38,7 @@ export function ServerAddressDialog({ onClose }: { onClose: () => void }): React
         autoFocus
         onSubmitEditing={submit}
       />
-      <FormFailure form={form} />
-    </Dialog>
+    </FormSheet>
   );
 }
 

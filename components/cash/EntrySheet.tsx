@@ -55,12 +55,11 @@ export function EntrySheet({ kinds, categoriesFor, onClose }: Props): ReactEleme
 
   return (
     <FormSheet
-      queued
+      worksOffline
       state={state}
       title={t(safe ? 'safeMove' : 'newEntry')}
       hint={safe ? t('safeHint') : undefined}
       icon={safe ? 'lock-closed-outline' : 'swap-vertical-outline'}
-      action={{ label: common('save') }}
       onClose={onClose}
     >
       <FormChoice

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { FormFailure, FormText } from '@/components/form/fields';
+import { FormText } from '@/components/form/fields';
+import { FormSheet } from '@/components/form/FormSheet';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
-import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
 import { categoryFields, type Category } from '@/domain/contract/categories';
 import { useStrings } from '@/hooks/useStrings';
 import { categoryStrings } from '@/locales/categories';
@@ -21,28 +20,23 @@ interface Props {
 export function CategoryDialog({ category, onSaved, onClose }: Props): ReactElement {
   const t = useStrings(categoryStrings);
   const common = useStrings(commonStrings);
-  const { form, submit, saving, dirty } = useSchemaForm(
-    categoryFields,
-    { name: category?.name ?? '' },
-    async ({ name }) => {
-      const saved = await saveCategory(category?.id, name);
-      await till.replica.pull();
-      onSaved?.(saved);
-      onClose();
-    },
-  );
+  const state = useSchemaForm(categoryFields, { name: category?.name ?? '' }, async ({ name }) => {
+    const saved = await saveCategory(category?.id, name);
+    await till.replica.pull();
+    onSaved?.(saved);
+    onClose();
+  });
+  const { form, submit } = state;
   return (
-    <Dialog
+    <FormSheet
+      state={state}
       title={t(category ? 'renameTitle' : 'newTitle')}
       icon="albums-outline"
       accent="violet"
-      dirty={dirty}
       onClose={onClose}
       testID="category-dialog"
-      footer={<Button grow label={common('save')} busy={saving} onPress={submit} />}
     >
       <FormText form={form} name="name" label={common('name')} required autoFocus onSubmitEditing={submit} />
-      <FormFailure form={form} />
-    </Dialog>
+    </FormSheet>
   );
 }

@@ -92,7 +92,7 @@ export function MoneySheet({ way, customer, onClose }: Props & { way: 'collect' 
   return (
     <FormSheet
       state={state}
-      queued={way === 'collect'}
+      worksOffline={way === 'collect'}
       title={t(way)}
       hint={customer.name}
       icon="wallet-outline"
@@ -130,7 +130,6 @@ export function AdjustBalanceSheet({ customer, onClose }: Props): ReactElement {
       hint={t('adjustHint')}
       icon="create-outline"
       accent="amber"
-      action={{ label: common('save') }}
       onClose={onClose}
     >
       <FormChoice

@@ -5,6 +5,7 @@ import { Sheet, type DialogProps } from '@/components/ui/Dialog';
 import { Column } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import { useStrings } from '@/hooks/useStrings';
+import { commonStrings } from '@/locales/common';
 import { historyStrings } from '@/locales/history';
 import { useOnline } from '@/stores/replica';
 import { FormFailure } from './fields';
@@ -13,9 +14,10 @@ import type { Bound } from './useBinding';
 interface Props<Values extends FieldValues> extends Omit<DialogProps, 'footer' | 'dirty'> {
   /** What `useSchemaForm` returned. */
   state: Pick<Bound<Values>, 'form'> & { submit: () => void; saving: boolean; dirty: boolean };
-  action: Omit<ButtonProps, 'onPress'>;
-  /** The form goes through the queue, so it needs no server. */
-  queued?: boolean;
+  /** The default is Save. */
+  action?: Omit<ButtonProps, 'onPress'>;
+  /** It goes through the queue, or changes only this device. */
+  worksOffline?: boolean;
   /** Stays in view above the button. */
   summary?: ReactNode;
 }
@@ -35,21 +37,22 @@ export function NeedsServer(): ReactElement {
 export function FormSheet<Values extends FieldValues>({
   state,
   action,
-  queued,
+  worksOffline,
   summary,
   children,
   ...sheet
 }: Props<Values>): ReactElement {
+  const common = useStrings(commonStrings);
   const footer = (
     <Column grow gap="sm">
       {summary}
       <FormFailure form={state.form} />
-      <Button busy={state.saving} onPress={state.submit} {...action} />
+      <Button label={common('save')} busy={state.saving} onPress={state.submit} {...action} />
     </Column>
   );
   return (
     <Sheet {...sheet} dirty={state.dirty} footer={footer}>
-      {!queued && <NeedsServer />}
+      {!worksOffline && <NeedsServer />}
       {children}
     </Sheet>
   );

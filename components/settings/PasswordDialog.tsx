@@ -1,20 +1,16 @@
 import type { ReactElement } from 'react';
 import { FormPassword } from '@/components/account/fields';
-import { FormFailure } from '@/components/form/fields';
+import { FormSheet } from '@/components/form/FormSheet';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
-import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
 import { toast } from '@/components/ui/Toast';
 import { changePasswordInput } from '@/domain/contract/auth';
 import { useStrings } from '@/hooks/useStrings';
-import { commonStrings } from '@/locales/common';
 import { settingsStrings } from '@/locales/settings';
 import { changePassword } from '@/repositories/auth';
 
 export function PasswordDialog({ onClose }: { onClose: () => void }): ReactElement {
   const t = useStrings(settingsStrings);
-  const common = useStrings(commonStrings);
-  const { form, submit, saving, dirty } = useSchemaForm(
+  const state = useSchemaForm(
     changePasswordInput,
     { currentPassword: '', newPassword: '' },
     async (values) => {
@@ -23,15 +19,15 @@ export function PasswordDialog({ onClose }: { onClose: () => void }): ReactEleme
       toast.success(t('passwordChanged'));
     },
   );
+  const { form, submit } = state;
   return (
-    <Dialog
+    <FormSheet
+      state={state}
       title={t('changePassword')}
       hint={t('changePasswordHint')}
       icon="key-outline"
       accent="violet"
-      dirty={dirty}
       onClose={onClose}
-      footer={<Button grow label={common('save')} busy={saving} onPress={submit} />}
     >
       <FormPassword
         form={form}
@@ -41,7 +37,6 @@ export function PasswordDialog({ onClose }: { onClose: () => void }): ReactEleme
         onSubmitEditing={() => form.setFocus('newPassword')}
       />
       <FormPassword form={form} name="newPassword" label={t('newPassword')} fresh onSubmitEditing={submit} />
-      <FormFailure form={form} />
-    </Dialog>
+    </FormSheet>
   );
 }

@@ -1,18 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import * as z from 'zod';
-import { FormFailure, FormText, FormToggle } from '@/components/form/fields';
+import { FormText, FormToggle } from '@/components/form/fields';
+import { FormSheet } from '@/components/form/FormSheet';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { Badge } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Dialog } from '@/components/ui/Dialog';
 import { Column, Rule } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { storeInput, type Store } from '@/domain/contract/stores';
 import { useStrings } from '@/hooks/useStrings';
-import { commonStrings } from '@/locales/common';
 import { settingsStrings } from '@/locales/settings';
 import { addStore, updateStore } from '@/repositories/stores';
 import { space } from '@/theme';
@@ -21,8 +19,7 @@ const storeForm = storeInput.extend({ active: z.boolean() });
 
 function StoreDialog({ store, onClose }: { store?: Store; onClose: () => void }): ReactElement {
   const t = useStrings(settingsStrings);
-  const common = useStrings(commonStrings);
-  const { form, submit, saving, dirty } = useSchemaForm(
+  const state = useSchemaForm(
     storeForm,
     { name: store?.name ?? '', active: store?.active ?? true },
     async (values) => {
@@ -30,20 +27,19 @@ function StoreDialog({ store, onClose }: { store?: Store; onClose: () => void })
       onClose();
     },
   );
+  const { form, submit } = state;
   return (
-    <Dialog
+    <FormSheet
+      state={state}
       title={t(store ? 'editStore' : 'addStore')}
       icon="storefront-outline"
-      dirty={dirty}
       onClose={onClose}
-      footer={<Button grow label={common('save')} busy={saving} onPress={submit} />}
     >
       <FormText form={form} name="name" label={t('storeName')} autoFocus={!store} onSubmitEditing={submit} />
       {store && (
         <FormToggle form={form} name="active" look="switch" label={t('active')} hint={t('activeHint')} />
       )}
-      <FormFailure form={form} />
-    </Dialog>
+    </FormSheet>
   );
 }
 

@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormEmail } from '@/components/account/fields';
-import { FormChoice, FormFailure, FormText } from '@/components/form/fields';
+import { FormChoice, FormText } from '@/components/form/fields';
 import { FormChips } from '@/components/form/FormChips';
+import { FormSheet } from '@/components/form/FormSheet';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
-import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Dialog';
 import { toast } from '@/components/ui/Toast';
 import { staffInput, type Invited, type StaffInput, type StaffMember } from '@/domain/contract/staff';
 import type { Store } from '@/domain/contract/stores';
@@ -31,30 +30,25 @@ export function StaffSheet({ member, stores, onClose }: Props): ReactElement {
   const common = useStrings(commonStrings);
   const [invited, setInvited] = useState<Invited>();
   const newcomer: StaffInput = { displayName: '', email: '', role: 'cashier', storeIds: [useStoreId()] };
-  const { form, submit, saving, dirty } = useSchemaForm(
-    staffInput,
-    member ? staffInput.parse(member) : newcomer,
-    async (values) => {
-      if (!member) return setInvited(await inviteStaff(values));
-      await updateStaff(member.id, values);
-      onClose();
-      toast.success(common('saved'));
-    },
-  );
+  const state = useSchemaForm(staffInput, member ? staffInput.parse(member) : newcomer, async (values) => {
+    if (!member) return setInvited(await inviteStaff(values));
+    await updateStaff(member.id, values);
+    onClose();
+    toast.success(common('saved'));
+  });
+  const { form } = state;
   const [email, role, storeIds] = useWatch({ control: form.control, name: ['email', 'role', 'storeIds'] });
   const offered = stores.filter(({ id, active }) => active || member?.storeIds.includes(id));
 
   return (
-    <Sheet
+    <FormSheet
+      state={state}
       title={member?.displayName ?? t('inviteTitle')}
       hint={member ? t(`status.${statusOf(member)}`) : t('inviteHint')}
       icon={member ? 'person-outline' : 'person-add-outline'}
       accent="teal"
-      dirty={dirty}
       onClose={onClose}
-      footer={
-        <Button grow label={member ? common('save') : t('createInvitation')} busy={saving} onPress={submit} />
-      }
+      action={member ? undefined : { label: t('createInvitation') }}
     >
       <FormText
         form={form}
@@ -80,9 +74,8 @@ export function StaffSheet({ member, stores, onClose }: Props): ReactElement {
           options={offered.map(({ id, name }) => ({ value: id, label: name }))}
         />
       )}
-      <FormFailure form={form} />
       {member && <MemberActions member={member} emailEdited={email !== member.email} />}
       {invited && <InvitationDialog invited={invited} onClose={onClose} />}
-    </Sheet>
+    </FormSheet>
   );
 }
