@@ -16,7 +16,6 @@ export interface FormatSettings {
 const DAY_PATTERNS = {
   short: 'd MMM',
   medium: 'd MMM yyyy',
-  long: 'EEEE, d MMMM yyyy',
   weekday: 'EEEE',
   month: 'LLL yyyy',
 } as const;
@@ -39,12 +38,12 @@ export interface Format extends FormatSettings {
   time: (at: Moment) => string;
   date: (at: Moment) => string;
   dateTime: (at: Moment) => string;
-  day: (day: Day, style?: keyof typeof DAY_PATTERNS) => string;
+  day: (day: Day, style?: keyof typeof DAY_PATTERNS | 'long') => string;
 }
 
 const CONVENTIONS = {
-  en: { thousands: ',', decimal: '.', locale: enUS },
-  tr: { thousands: '.', decimal: ',', locale: tr },
+  en: { thousands: ',', decimal: '.', locale: enUS, longDay: 'EEEE, d MMMM yyyy' },
+  tr: { thousands: '.', decimal: ',', locale: tr, longDay: 'd MMMM yyyy EEEE' },
 };
 const CURRENCY_SIGNS: Record<string, string> = { TRY: '₺', USD: '$', EUR: '€', GBP: '£', AZN: '₼', INR: '₹' };
 const UNIT_SUFFIXES: Record<Unit, string> = { piece: '', kg: '\u00a0kg', litre: '\u00a0L' };
@@ -54,7 +53,7 @@ const plus = (value: number): string => (value > 0 ? '+' : '');
 
 export function createFormat(settings: FormatSettings): Format {
   const { language, currency, timeZone } = settings;
-  const { thousands, decimal, locale } = CONVENTIONS[language];
+  const { thousands, decimal, locale, longDay } = CONVENTIONS[language];
   const prefix = CURRENCY_SIGNS[currency] ?? `${currency}\u00a0`;
 
   const marked = (digits: string) => {
@@ -82,6 +81,6 @@ export function createFormat(settings: FormatSettings): Format {
     time: (at) => inZone(at, 'HH:mm'),
     date: (at) => inZone(at, DAY_PATTERNS.medium),
     dateTime: (at) => inZone(at, `${DAY_PATTERNS.medium} HH:mm`),
-    day: (day, style = 'medium') => inZone(day, DAY_PATTERNS[style], 'UTC'),
+    day: (day, style = 'medium') => inZone(day, style === 'long' ? longDay : DAY_PATTERNS[style], 'UTC'),
   };
 }

@@ -4,7 +4,6 @@ import { useWatch } from 'react-hook-form';
 import { FormQuantity } from '@/components/form/fields';
 import { Screen } from '@/components/layout/Screen';
 import { goBack } from '@/components/layout/ScreenHeader';
-import { Grid } from '@/components/ui/Grid';
 import { LoadFailure, Loading } from '@/components/ui/Placeholders';
 import type { ShopSettings } from '@/domain/contract/sync';
 import { BLANK_PRODUCT, fieldsOf, lastingCode } from '@/domain/product-form';
@@ -54,19 +53,15 @@ function NewProductForm({ settings }: { settings: ShopSettings }): ReactElement 
       title={t('newTitle')}
       back={then === 'sale' ? '/sale' : '/products'}
       stockHint={t('openingHint')}
-      stock={
-        <Grid min={230}>
-          {stores.map(({ id, name }) => (
-            <FormQuantity
-              key={id}
-              form={form}
-              name={`openingStock.${id}`}
-              unit={unit}
-              label={t('openingIn', { store: name })}
-            />
-          ))}
-        </Grid>
-      }
+      stock={stores.map(({ id, name }) => (
+        <FormQuantity
+          key={id}
+          form={form}
+          name={`openingStock.${id}`}
+          unit={unit}
+          label={t('openingIn', { store: name })}
+        />
+      ))}
     />
   );
 }

@@ -124,7 +124,7 @@ const useStyles = makeStyles(({ color }) => ({
   quantity: {
     minWidth: 48,
     height: TARGET,
-    paddingHorizontal: 2,
+    paddingHorizontal: space.xs,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -57,6 +57,7 @@ function Panel({
   const t = useStrings(commonStrings);
   const id = useId();
   const question = useOverlays((overlays) => (overlays.open.at(-1) === id ? overlays.question : null));
+  const underDialog = useOverlays(({ open }) => open.slice(0, -1).includes(id));
   useEffect(() => {
     useOverlays.setState(({ open }) => ({ open: [...open, id] }));
     return () => useOverlays.setState(({ open }) => ({ open: open.filter((other) => other !== id) }));
@@ -72,6 +73,7 @@ function Panel({
       maxWidth={maxWidth ?? (atBottom ? breakpoint.tablet : 520)}
       atBottom={atBottom}
       tall={!scroll}
+      covered={underDialog || question !== null}
       testID={testID}
     >
       <View style={styles.header}>

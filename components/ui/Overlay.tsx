@@ -12,12 +12,23 @@ interface Props {
   atBottom?: boolean;
   /** Takes the full height, for a virtual list. */
   tall?: boolean;
+  /** Another overlay lies on top. */
+  covered?: boolean;
   testID?: string;
   children: ReactNode;
 }
 
 /** The scrim and panel under Dialog, Sheet and confirm(). The scrim, Back and Escape close it. */
-export function Overlay({ label, onClose, maxWidth, atBottom, tall, testID, children }: Props): ReactElement {
+export function Overlay({
+  label,
+  onClose,
+  maxWidth,
+  atBottom,
+  tall,
+  covered,
+  testID,
+  children,
+}: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const animation = useModalAnimation();
@@ -30,6 +41,8 @@ export function Overlay({ label, onClose, maxWidth, atBottom, tall, testID, chil
       animationType={animation}
       aria-label={label}
       onRequestClose={onClose}
+      // In a browser a covered modal loses its role but stays in reach of screen readers.
+      {...(covered && { inert: true })}
     >
       <View
         style={[StyleSheet.absoluteFill, styles.scrim]}

@@ -80,6 +80,8 @@ export function VirtualList<Item>({
         onEndReachedThreshold={1}
         // Left on, the list follows its old first row through a new sort or filter.
         maintainVisibleContentPosition={{ disabled: true }}
+        // So that a keyboard can scroll rows that cannot be pressed.
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         {...rest}
       />
