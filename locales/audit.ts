@@ -40,7 +40,7 @@ export const auditStrings = strings({
     'action.create': 'Eklendi',
     'action.update': 'Değiştirildi',
     'action.archive': 'Arşivlendi',
-    'action.restore': 'Geri alındı',
+    'action.restore': 'Geri yüklendi',
     'action.delete': 'Silindi',
     'action.invite': 'Yeni davet',
     'action.password': 'Yeni şifre',

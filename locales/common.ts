@@ -86,7 +86,7 @@ export const commonStrings = strings({
     search: 'Ara',
     print: 'Yazdır',
     csv: 'CSV',
-    exportCsv: 'CSV olarak aktar',
+    exportCsv: 'CSV olarak dışa aktar',
     all: 'Tümü',
     none: 'Yok',
     name: 'Ad',

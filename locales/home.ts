@@ -40,9 +40,9 @@ export const homeStrings = strings({
     'about.settings': 'Language, theme and password',
   },
   tr: {
-    morning: 'Günaydın {{name}}',
-    afternoon: 'İyi günler {{name}}',
-    evening: 'İyi akşamlar {{name}}',
+    morning: 'Günaydın, {{name}}',
+    afternoon: 'İyi günler, {{name}}',
+    evening: 'İyi akşamlar, {{name}}',
     openSince: 'kasa açılışı {{time}}',
     closed: 'Kasa kapalı',
     closedNote: 'kasa kapalı',

@@ -37,7 +37,7 @@ export const labelStrings = strings({
     emptyTitle: 'Ürün seçilmedi',
     emptyHint: 'Etiket gereken her ürünü okutun veya arayın.',
     noMatch: '“{{query}}” ile eşleşen ürün yok',
-    noMatchHint: 'Yazımı denetleyin veya daha az sözcükle arayın.',
+    noMatchHint: 'Yazımı kontrol edin ya da daha az kelimeyle arayın.',
     copiesOf: '{{name}} için etiket sayısı',
     remove: 'Kaldır: {{name}}',
     clear: 'Temizle',

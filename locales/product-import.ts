@@ -58,7 +58,7 @@ export const importStrings = strings({
     columns: 'Sütunlar',
     columnsHint: 'Her sütunun ne içerdiğini kontrol edin.',
     column: '{{number}}. sütun',
-    leaveOut: 'Aktarma',
+    leaveOut: 'Bu sütunu atla',
     hasHeader: 'İlk satır başlıkları içeriyor',
     preview: 'Önizleme',
     previewHint: 'Henüz hiçbir şey kaydedilmedi.',

@@ -31,7 +31,7 @@ export const receiptStrings = strings({
     discount: 'İndirim',
     cartDiscount: 'Sepet indirimi',
     change: 'Para üstü',
-    vat: '{{rate}} KDV (dâhil)',
+    vat: '{{rate}} KDV (dahil)',
     copy: 'Kopya',
     'status.voided': 'İptal edildi',
     'status.returned': 'İade edildi',

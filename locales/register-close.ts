@@ -14,7 +14,7 @@ export const registerCloseStrings = strings({
     moved: 'Expected cash changed from {{from}} to {{to}} while you were counting',
     question: 'Close the register?',
     outcome:
-      'Expected {{expected}}, counted {{counted}}: {{verdict}}. The count cannot be changed afterwards',
+      'Expected {{expected}}, counted {{counted}}: {{verdict}}. The count cannot be changed afterwards.',
     noReply: 'The server did not answer, so the register may be closed already. It is safe to try again',
     offline: 'Closing needs the server. Check the connection',
     cart: 'Finish or clear the cart before closing',
@@ -49,7 +49,7 @@ export const registerCloseStrings = strings({
     noteHint: 'Kasa eksik veya fazlaysa nedenini yazın',
     moved: 'Siz sayarken beklenen nakit {{from}} iken {{to}} oldu',
     question: 'Kasa kapatılsın mı?',
-    outcome: 'Beklenen {{expected}}, sayılan {{counted}}: {{verdict}}. Sayım sonradan değiştirilemez',
+    outcome: 'Beklenen {{expected}}, sayılan {{counted}}: {{verdict}}. Sayım sonradan değiştirilemez.',
     noReply: 'Sunucu yanıt vermedi; kasa kapanmış olabilir. Yeniden denemek güvenlidir',
     offline: 'Kapanış için sunucu gerekir. Bağlantıyı kontrol edin',
     cart: 'Kapatmadan önce sepeti tamamlayın veya boşaltın',

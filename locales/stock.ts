@@ -50,7 +50,7 @@ export const stockStrings = strings({
     inStock: 'Stok',
     criticalLevel: 'Kritik seviye',
     criticalAt: 'Kritik seviye {{quantity}}',
-    waiting: '{{quantity}} eşitlenmeyi bekliyor',
+    waiting: '{{quantity}} gönderilmeyi bekliyor',
     noProducts: 'Henüz ürün yok',
     noProductsHint: 'Ürün ekleyin, stoku burada görünsün.',
     noProductsAsk: 'Ürün eklemesi için müdürünüze başvurun.',

@@ -32,11 +32,12 @@ export const accountRefusals = strings({
     store_not_found: 'Bu mağaza bulunamadı',
     store_inactive: 'Bu mağaza devre dışı',
     last_admin: 'Son etkin yönetici devre dışı bırakılamaz ve rolü düşürülemez',
-    wrong_password: 'Bu, geçerli şifreniz değil',
+    wrong_password: 'Mevcut şifre yanlış',
     staff_inactive: 'Bu hesap devre dışı. Önce yeniden etkinleştirin',
     store_register_open: 'Devre dışı bırakmadan önce bu mağazanın kasasını kapatın',
     last_store: 'Son etkin mağaza devre dışı bırakılamaz',
-    scale_prefix_invalid: 'Terazi öneki 20 ile 28 arasında iki rakamdır. 29 iç kodlara ayrılmıştır',
+    scale_prefix_invalid:
+      'Terazi öneki 20 ile 28 arasında iki rakamdır. 29, mağaza içi barkodlara ayrılmıştır',
     server_address_invalid: '192.168.1.20:3000 gibi bir adres girin',
   },
 });

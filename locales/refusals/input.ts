@@ -32,7 +32,7 @@ export const inputRefusals = strings({
     barcode_length: 'A barcode has 1 to 256 characters',
   },
   tr: {
-    required: 'Buraya bir değer girin',
+    required: 'Bu alanı doldurun',
     invalid: 'Bu değer beklenen biçimde değil',
     too_long: 'En fazla {{limit}} karakter kullanın',
     too_big: 'Üst sınır: {{limit}}',

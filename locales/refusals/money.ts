@@ -29,7 +29,7 @@ export const moneyRefusals = strings({
     already_reversed: 'Bu kayıt zaten geri alındı',
     reversal_is_final: 'Ters kayıt geri alınamaz. Bunun yerine kaydı yeniden girin',
     safe_needs_drawer_cash: 'Ana kasa transferi yalnızca çekmecedeki nakitle yapılır',
-    category_reserved: 'Bu sözcük ana kasa transferlerine ayrılmış. Başka bir ad seçin',
+    category_reserved: 'Bu kelime ana kasa transferlerine ayrılmış. Başka bir ad seçin',
     not_own_session: 'Kasiyer bunu yalnızca kendi açtığı kasa oturumuna kaydedebilir',
     late_cash_needs_manager: 'Kasa bu arada kapandığı için bu kaydı bir müdür göndermeli',
   },

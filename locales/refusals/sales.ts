@@ -22,9 +22,9 @@ export const saleRefusals = strings({
     cart_discount_too_large: 'İndirim sepet tutarından büyük',
     payments_short: 'Ödemeler toplamdan {{amount}} eksik',
     only_cash_exceeds: 'Yalnızca nakit, ödenecek tutarı aşabilir',
-    price_not_allowed: '{{name}} ürününün son 30 günde {{price}} diye bir fiyatı olmadı',
+    price_not_allowed: '{{name}} ürününün son 30 günde {{price}} tutarında bir fiyatı olmadı',
     credit_needs_customer: 'Veresiye satış için müşteri seçin',
-    credit_limit_exceeded: 'Kredi limiti aşıldı',
+    credit_limit_exceeded: 'Veresiye limiti aşıldı',
     customer_not_found: 'Bu müşteri bulunamadı',
   },
 });
