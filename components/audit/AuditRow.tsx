@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import type { AuditEntry } from '@/domain/contract/audit';
 import { useFormat } from '@/hooks/useFormat';
 import { useStrings } from '@/hooks/useStrings';
+import { useWhen } from '@/hooks/useWhen';
 import { auditStrings } from '@/locales/audit';
 import { commonStrings } from '@/locales/common';
 import { makeStyles, space } from '@/theme';
@@ -35,6 +36,7 @@ export function AuditRow({ entry }: { entry: AuditEntry }): ReactElement {
   const none = useStrings(commonStrings)('none');
   const styles = useStyles();
   const format = useFormat();
+  const when = useWhen();
   const changes = entry.changes
     .map((change) => wordChange(change, format))
     .filter(({ from, to }) => from ?? to);
@@ -50,7 +52,7 @@ export function AuditRow({ entry }: { entry: AuditEntry }): ReactElement {
           <Badge accent={ACCENTS[entry.action]} label={t(`action.${entry.action}`)} />
         </Row>
         <Text variant="caption" tone="muted">
-          {[t(`entity.${entry.entity}`), entry.userName, format.dateTime(entry.at)].join(' · ')}
+          {[t(`entity.${entry.entity}`), entry.userName, when(entry.at)].join(' · ')}
         </Text>
         {entry.action === 'create'
           ? initial.length > 0 && <Text variant="caption">{initial.join(' · ')}</Text>

@@ -52,6 +52,7 @@ export function CustomerForm({ title, back, details, save, onSaved }: Props): Re
           {...field}
           name="name"
           label={common('name')}
+          required
           autoCapitalize="words"
           autoFocus={!details.name}
         />

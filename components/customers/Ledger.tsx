@@ -15,6 +15,7 @@ import type { LedgerEntry } from '@/domain/contract/customers';
 import { useFormat } from '@/hooks/useFormat';
 import { useServerList } from '@/hooks/useServerData';
 import { useStrings } from '@/hooks/useStrings';
+import { useWhen } from '@/hooks/useWhen';
 import { commonStrings } from '@/locales/common';
 import { customerStrings } from '@/locales/customers';
 import { historyStrings } from '@/locales/history';
@@ -41,6 +42,7 @@ function LedgerRow({
   const names = useStrings(historyStrings);
   const common = useStrings(commonStrings);
   const format = useFormat();
+  const when = useWhen();
   const mayReverse = useCan('manageCash');
   const reversible = reversibleIn(entry);
   const action = reversible && (
@@ -55,7 +57,7 @@ function LedgerRow({
         entry.method && common(`method.${entry.method}`),
         flag,
       )}
-      subtitle={joinWords(format.dateTime(entry.at), entry.note, entry.userName)}
+      subtitle={joinWords(when(entry.at), entry.note, entry.userName)}
       value={format.signedMoney(entry.amount)}
       valueTone={entry.amount < 0 ? 'green' : undefined}
       detail={t('runningBalance', { amount: format.money(entry.balanceAfter) })}

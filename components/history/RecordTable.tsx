@@ -10,6 +10,7 @@ import { useFormat } from '@/hooks/useFormat';
 import type { ServerData } from '@/hooks/useServerData';
 import { useStrings } from '@/hooks/useStrings';
 import type { ListedRecord } from '@/hooks/useWaitingRecords';
+import { useWhen } from '@/hooks/useWhen';
 import { commonStrings } from '@/locales/common';
 import { historyStrings } from '@/locales/history';
 import { useReplica } from '@/stores/replica';
@@ -29,6 +30,7 @@ export function RecordTable({ stored, waiting, empty, showStore }: Props): React
   const t = useStrings(historyStrings);
   const common = useStrings(commonStrings);
   const format = useFormat();
+  const when = useWhen();
   const words = useRecordWords();
   const stores = useReplica((replica) => replica.settings?.stores);
   const [shown, setShown] = useState<HistoryItem>();
@@ -38,7 +40,7 @@ export function RecordTable({ stored, waiting, empty, showStore }: Props): React
   const titleOf = (record: HistoryItem) => joinWords(t(`kind.${record.kind}`), words.subject(record));
   const toneOf = (record: HistoryItem) => (record.amount < 0 ? 'red' : undefined);
   const columns: TableColumn<ListedRecord>[] = [
-    { key: 'at', title: common('date'), width: 140, cell: (record) => format.dateTime(record.at) },
+    { key: 'at', title: common('date'), width: 140, cell: (record) => when(record.at) },
     {
       key: 'details',
       title: t('details'),
@@ -85,7 +87,7 @@ export function RecordTable({ stored, waiting, empty, showStore }: Props): React
         phoneRow={(record) => ({
           ...KIND_LOOK[record.kind],
           title: titleOf(record),
-          subtitle: joinWords(format.dateTime(record.at), words.methods(record), who(record)),
+          subtitle: joinWords(when(record.at), words.methods(record), who(record)),
           value: format.money(record.amount),
           valueTone: toneOf(record),
           detail: <RecordFlags stacked record={record} />,

@@ -11,7 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useStrings } from '@/hooks/useStrings';
 import { commonStrings } from '@/locales/common';
 import { kitStrings } from '@/locales/kit';
-import { makeStyles, space, TARGET, useTheme } from '@/theme';
+import { makeStyles, space, TARGET, useLayout, useTheme } from '@/theme';
 import { FrameContext } from './frame-context';
 
 export interface ScreenHeaderProps {
@@ -34,6 +34,7 @@ export function ScreenHeader({ title, subtitle, back, actions }: ScreenHeaderPro
   const common = useStrings(commonStrings);
   const styles = useStyles();
   const { color } = useTheme();
+  const { narrow } = useLayout();
   const { top } = useSafeAreaInsets();
   const { storeName, onSwitchStore, sidebar } = useContext(FrameContext);
   // An inner screen shows one store's record, so the store is switched only from a section's first screen.
@@ -49,7 +50,7 @@ export function ScreenHeader({ title, subtitle, back, actions }: ScreenHeaderPro
           style={styles.back}
         />
       ) : (
-        !sidebar && <Logo />
+        !sidebar && !narrow && <Logo />
       )}
       <View style={styles.words}>
         <Text variant="heading" level={1} numberOfLines={1}>

@@ -11,6 +11,7 @@ import type { QueueKind } from '@/domain/contract/refused-items';
 import { useFormat } from '@/hooks/useFormat';
 import { useServerData } from '@/hooks/useServerData';
 import { useStrings } from '@/hooks/useStrings';
+import { useWhen } from '@/hooks/useWhen';
 import { queueStrings } from '@/locales/queue';
 import { fetchRefusedItems } from '@/repositories/queue';
 import { till } from '@/services/device';
@@ -29,6 +30,7 @@ const ICONS: Record<QueueKind, IconName> = {
 export function QueueScreen(): ReactElement {
   const t = useStrings(queueStrings);
   const format = useFormat();
+  const when = useWhen();
   const user = useUser();
   const storeId = useStoreId();
   const settles = useCan('settleQueue');
@@ -53,9 +55,8 @@ export function QueueScreen(): ReactElement {
       icon={ICONS[item.kind]}
       accent={item.refusal ? 'red' : 'amber'}
       title={[t(`kind.${item.kind}`), item.body.receiptNo].filter(Boolean).join(' ')}
-      subtitle={[format.dateTime(item.at), item.makerName, maySee(item) && item.refusal?.message]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={`${when(item.at)} · ${item.makerName}`}
+      remark={maySee(item) ? item.refusal?.message : undefined}
       value={maySee(item) ? format.money(item.amount) : undefined}
       detail={
         <Badge

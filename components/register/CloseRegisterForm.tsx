@@ -24,6 +24,7 @@ import { registerCloseStrings } from '@/locales/register-close';
 import { closeRegister } from '@/repositories/registers';
 import { till } from '@/services/device';
 import { isRefused, isUnreachable } from '@/services/http/failure';
+import { useLayout } from '@/theme';
 import { CashCounter } from './CashCounter';
 import { useCloseObstacles } from './useCloseObstacles';
 
@@ -36,6 +37,7 @@ export function CloseRegisterForm({ session, refresh }: Props): ReactElement {
   const t = useStrings(registerCloseStrings);
   const words = useWording();
   const { format, common } = words;
+  const { phone } = useLayout();
   const clientRef = useClientRef();
   const obstacles = useCloseObstacles();
   const { expectedCash, unsettled } = session;
@@ -95,6 +97,8 @@ export function CloseRegisterForm({ session, refresh }: Props): ReactElement {
     />
   ));
 
+  // On a phone the count comes first, or it would start below the fold.
+  const drawer = <SectionCard section={section} onOpen={setOpened} />;
   const footer = (
     <>
       {firstObstacle}
@@ -136,9 +140,10 @@ export function CloseRegisterForm({ session, refresh }: Props): ReactElement {
         />
       )}
       <Grid min={340} maxColumns={2}>
-        <SectionCard section={section} onOpen={setOpened} />
+        {!phone && drawer}
         <Card>
           <SectionTitle title={t('countTitle')} />
+          {phone && <FactRow strong label={words.t('expectedCash')} value={format.money(expectedCash)} />}
           <Controller
             control={form.control}
             name="countedCash"
@@ -152,6 +157,7 @@ export function CloseRegisterForm({ session, refresh }: Props): ReactElement {
           />
           <FormText form={form} name="note" label={common('note')} hint={t('noteHint')} multiline />
         </Card>
+        {phone && drawer}
       </Grid>
       <RecordsSheet sections={[section]} address={opened} onClose={() => setOpened(undefined)} />
     </Screen>

@@ -6,6 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { useFormat } from '@/hooks/useFormat';
 import { useStrings } from '@/hooks/useStrings';
+import { useWhen } from '@/hooks/useWhen';
 import { saleStrings } from '@/locales/sale';
 import type { ParkedCart } from '@/services/carts';
 import { till } from '@/services/device';
@@ -21,6 +22,7 @@ const namesIn = ({ cart }: ParkedCart): string =>
 export function ParkedSheet(): ReactElement {
   const t = useStrings(saleStrings);
   const format = useFormat();
+  const when = useWhen();
   const parked = useCarts((state) => state.parked);
 
   const resume = ({ clientRef }: ParkedCart) => {
@@ -40,7 +42,7 @@ export function ParkedSheet(): ReactElement {
           <ListRow
             key={entry.clientRef}
             title={namesIn(entry)}
-            subtitle={`${format.dateTime(entry.parkedAt)} · ${t('lines', { count: entry.cart.lines.length })}`}
+            subtitle={`${when(entry.parkedAt)} · ${t('lines', { count: entry.cart.lines.length })}`}
             value={format.money(entry.cart.total)}
             onPress={() => resume(entry)}
             trailing={

@@ -13,6 +13,7 @@ import type { MovementOrigin, MovementReason } from '@/domain/stock';
 import { useFormat } from '@/hooks/useFormat';
 import { useServerList } from '@/hooks/useServerData';
 import { useStrings } from '@/hooks/useStrings';
+import { useWhen } from '@/hooks/useWhen';
 import { productStockStrings } from '@/locales/stock-product';
 import { fetchMovements } from '@/repositories/stock';
 import type { Accent } from '@/theme';
@@ -42,6 +43,7 @@ function kindOf({ origin, reason, delta }: ListedMovement): Kind {
 function MovementRow({ movement, unit }: { movement: ListedMovement; unit: Unit }): ReactElement {
   const t = useStrings(productStockStrings);
   const format = useFormat();
+  const when = useWhen();
   const { sale, delta, counted, note, userName, at } = movement;
   const kind = kindOf(movement);
   const level = movement.levelAfter ?? 0;
@@ -56,7 +58,7 @@ function MovementRow({ movement, unit }: { movement: ListedMovement; unit: Unit 
         receipt: sale?.receiptNo ?? '',
         counted: format.quantity(counted ?? 0, unit),
       })}
-      subtitle={`${format.dateTime(at)} · ${userName}`}
+      subtitle={`${when(at)} · ${userName}`}
       remark={explanation() ?? undefined}
       value={format.signedQuantity(delta, unit)}
       detail={

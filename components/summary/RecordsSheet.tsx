@@ -13,6 +13,7 @@ import { SAFE_CATEGORY } from '@/domain/drawer';
 import { cellText, totalBehind, type Section } from '@/domain/summary/section';
 import { useServerList } from '@/hooks/useServerData';
 import { useStrings } from '@/hooks/useStrings';
+import { useWhen } from '@/hooks/useWhen';
 import { historyStrings } from '@/locales/history';
 import { queueStrings } from '@/locales/queue';
 import { fetchFigureRecords } from '@/repositories/summary';
@@ -37,6 +38,7 @@ function RecordRow({
   onLeave,
 }: Omit<ListProps, 'query'> & { record: FigureRecord }): ReactElement {
   const { t, format } = useWording();
+  const when = useWhen();
   const history = useStrings(historyStrings);
   const queue = useStrings(queueStrings);
   const { kind, saleId, category } = record;
@@ -54,7 +56,7 @@ function RecordRow({
     <ListRow
       {...(queued ? ({ icon: 'alert-circle-outline', accent: 'red' } as const) : KIND_LOOK[kind])}
       title={joinWords(queued ? queue(`kind.${kind}`) : history(`kind.${kind}`), subject)}
-      subtitle={joinWords(format.dateTime(record.at), record.userName, record.note)}
+      subtitle={joinWords(when(record.at), record.userName, record.note)}
       value={value}
       detail={record.late ? history('late') : undefined}
       chevron={saleId !== null}

@@ -67,6 +67,7 @@ export const useFieldStyles = makeStyles(({ color, accent }) => ({
   },
   focused: { borderColor: color.brand, boxShadow: `inset 0 0 0 1px ${color.brand}` },
   invalid: { borderColor: accent.red.text },
+  invalidFocused: { borderColor: accent.red.text, boxShadow: `inset 0 0 0 1px ${accent.red.text}` },
   locked: { borderColor: color.hairline },
   value: { flex: 1 },
 }));

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles, space, useTheme, type Accent } from '@/theme';
+import { makeStyles, space, useLayout, useTheme, type Accent } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text, type Tone } from './Text';
@@ -44,9 +44,10 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const { color } = useTheme();
+  const { narrow } = useLayout();
   const content = (
     <>
-      {icon && <IconTile icon={icon} accent={accent} />}
+      {icon && !narrow && <IconTile icon={icon} accent={accent} />}
       <View style={styles.words}>
         <Text variant="strong" numberOfLines={2}>
           {title}

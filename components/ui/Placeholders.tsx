@@ -4,6 +4,7 @@ import { explain } from '@/domain/refusal';
 import { useStrings } from '@/hooks/useStrings';
 import { commonStrings } from '@/locales/common';
 import { kitStrings } from '@/locales/kit';
+import { isUnreachable } from '@/services/http/failure';
 import { useLanguage } from '@/stores/preferences';
 import { space, useTheme, type Accent } from '@/theme';
 import { Button, type ButtonProps } from './Button';
@@ -61,10 +62,11 @@ interface FailureProps {
 export function LoadFailure({ error, title, onRetry }: FailureProps): ReactElement {
   const t = useStrings(kitStrings);
   const common = useStrings(commonStrings);
+  const offline = isUnreachable(error);
   return (
     <Empty
-      icon="alert-circle-outline"
-      accent="red"
+      icon={offline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      accent={offline ? 'amber' : 'red'}
       title={title ?? t('loadFailed')}
       message={explain(error, useLanguage())}
       action={onRetry && { label: common('retry'), icon: 'refresh', onPress: onRetry }}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useFormat } from '@/hooks/useFormat';
 import { useStrings } from '@/hooks/useStrings';
+import { useWhen } from '@/hooks/useWhen';
 import { commonStrings } from '@/locales/common';
 import { kitStrings } from '@/locales/kit';
 import { Notice } from './Notice';
@@ -14,12 +14,12 @@ interface Props {
 export function StaleMarker({ since, onRetry }: Props): ReactElement {
   const t = useStrings(kitStrings);
   const common = useStrings(commonStrings);
-  const format = useFormat();
+  const when = useWhen();
   return (
     <Notice
       kind="warning"
       icon="time-outline"
-      message={since ? t('stale', { when: format.dateTime(since) }) : t('staleUndated')}
+      message={since ? t('stale', { when: when(since) }) : t('staleUndated')}
       action={onRetry && { label: common('retry'), onPress: onRetry }}
       testID="stale"
     />

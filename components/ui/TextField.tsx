@@ -59,7 +59,7 @@ export function TextField({
           frame.box,
           input.readOnly && frame.locked,
           Boolean(error) && frame.invalid,
-          focused && frame.focused,
+          focused && (error ? frame.invalidFocused : frame.focused),
         ]}
       >
         {icon && <Icon name={icon} color={theme.color.muted} />}
