@@ -22,3 +22,5 @@ jest.mock(
 );
 // Icons load their font after mounting, which would update state outside the test's steps.
 jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: async () => undefined }));
+// On Android it looks for its native module as soon as it is imported.
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
