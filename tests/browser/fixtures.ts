@@ -6,6 +6,20 @@ import { PASSWORD, setUpShop, startServer } from '@/tests/support/shop';
 export { expect };
 export const PHONE = { width: 390, height: 844 };
 
+/** Leaves a sign-in in the browser's storage, for the next page that it opens. */
+export async function signIn(page, shop, { as = shop.admin, storeId = shop.storeId } = {}) {
+  const { user, ...tokens } = await shop.anonymous.post('/auth/login', {
+    email: as.user.email,
+    password: PASSWORD,
+  });
+  await page.goto(`${shop.url}/api/health`);
+  await page.evaluate(
+    (entries) =>
+      Object.entries(entries).forEach(([key, value]) => localStorage.setItem(key, JSON.stringify(value))),
+    { account: { user, storeId }, [`tokens.${user.id}`]: tokens },
+  );
+}
+
 export const test = base.extend({
   /** The real server and the exported web app, on an empty database. */
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
@@ -24,18 +38,9 @@ export const test = base.extend({
   /** `visit('/sale', { as: cashier })` signs in, by default as the admin in the first store, and opens a route. */
   visit: async ({ page: firstPage, shop }, provide) => {
     const faults = [];
-    await provide(async (route, { as = shop.admin, storeId = shop.storeId, page = firstPage } = {}) => {
+    await provide(async (route, { page = firstPage, ...who } = {}) => {
       page.on('pageerror', (error) => faults.push(error.message));
-      const { user, ...tokens } = await shop.anonymous.post('/auth/login', {
-        email: as.user.email,
-        password: PASSWORD,
-      });
-      await page.goto(`${shop.url}/api/health`);
-      await page.evaluate(
-        (entries) =>
-          Object.entries(entries).forEach(([key, value]) => localStorage.setItem(key, JSON.stringify(value))),
-        { account: { user, storeId }, [`tokens.${user.id}`]: tokens },
-      );
+      await signIn(page, shop, who);
       await page.goto(shop.url + route);
       return page;
     });
