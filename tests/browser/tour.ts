@@ -1,3 +1,4 @@
+import { REPORT_KEYS } from '@/domain/contract/reports';
 import { categoryStrings } from '@/locales/categories';
 import { cashStrings } from '@/locales/cash';
 import { commonStrings } from '@/locales/common';
@@ -6,6 +7,7 @@ import { entryStrings } from '@/locales/entry';
 import { kitStrings } from '@/locales/kit';
 import { importStrings } from '@/locales/product-import';
 import { refundStrings } from '@/locales/refunds';
+import { reportStrings } from '@/locales/reports';
 import { saleStrings } from '@/locales/sale';
 import { settingsStrings } from '@/locales/settings';
 import { staffStrings } from '@/locales/staff';
@@ -132,6 +134,13 @@ export const TOUR = {
     '/cash': withDialog('record', cashStrings, 'add'),
     '/history': showing('record'),
     '/history/[saleId]': withDialog('print-receipt', refundStrings, 'action.return'),
+    '/reports': async ({ page, words, look }) => {
+      for (const key of REPORT_KEYS) {
+        const name = words(reportStrings, `name.${key}`);
+        await page.getByRole('radio', { name }).click();
+        await look(key, page.getByRole('heading', { name }));
+      }
+    },
     '/staff': async ({ page, press, look }) => {
       await look('screen', page.getByText('Test cashier 1'));
       await page.getByText('Test Manager With').click();
@@ -139,16 +148,22 @@ export const TOUR = {
       await press(staffStrings, 'newInvitation');
       await look('invitation', 'invitation-link');
     },
-    '/audit': showing('audit-entry'),
     '/settings': withDialog('store-row', settingsStrings, 'changePassword'),
+    '/audit': async ({ page, look, button }) => {
+      await look('screen', 'audit-entry');
+      await page.route('**/api/**', (route) => route.abort());
+      await page.getByRole('radio').last().click();
+      await look('offline', button(commonStrings, 'retry'));
+    },
   },
 };
 
 /** Walks one part, and calls `inspect(name)` wherever a screen or dialog has come to rest. */
 export async function walk(part, { page, server, language, inspect }) {
   const byId = (testId) => page.getByTestId(testId).filter({ visible: true });
+  const words = (strings, key, values?) => translator(strings, language)(key, values);
   const button = (strings, key, values?) =>
-    page.getByRole('button', { name: translator(strings, language)(key, values), exact: true }).last();
+    page.getByRole('button', { name: words(strings, key, values), exact: true }).last();
   let shop;
   for (const [route, stop] of Object.entries(TOUR[part])) {
     if (!shop && route !== '/setup') {
@@ -167,6 +182,6 @@ export async function walk(part, { page, server, language, inspect }) {
     };
     const press = (strings, key, values?) => button(strings, key, values).click();
     await page.goto(addressOf(route, shop?.ids));
-    await stop({ ...shop, page, byId, button, press, look, lookAtDialog });
+    await stop({ ...shop, page, byId, words, button, press, look, lookAtDialog });
   }
 }

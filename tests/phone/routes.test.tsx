@@ -47,6 +47,7 @@ const SIGNED_IN = {
   '/queue': 'K9-0005',
   '/register/close': '₺15,440.00',
   '/register/open': 'The cart is empty',
+  '/reports': '₺1,234,900.00',
   '/sale': 'The cart is empty',
   '/settings': 'Organize Sanayi',
   '/staff': 'Test cashier 1',
