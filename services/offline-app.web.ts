@@ -48,7 +48,9 @@ async function installAndUpdate(activity: Activity): Promise<void> {
 
   await workers.register('/sw.js');
   const registration = await workers.ready;
-  setInterval(() => registration.update().catch(() => undefined), LOOK_FOR_UPDATE_EVERY_MS);
+  const lookForUpdate = (): void => void registration.update().catch(() => undefined);
+  setInterval(lookForUpdate, LOOK_FOR_UPDATE_EVERY_MS);
+  activity.onReconnect(lookForUpdate);
   setInterval(() => {
     checkUse();
     if (!registration.waiting) return;

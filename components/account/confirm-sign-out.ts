@@ -12,7 +12,7 @@ export async function confirmSignOut(): Promise<void> {
   const count = till.queue.state.getState().waiting.filter((item) => item.makerId === user?.id).length;
   const agreed = await confirm({
     title: t('signOutTitle'),
-    message: count > 0 ? t('signOutWaiting', { count }) : t('signOutMessage'),
+    message: t('signOutMessage') + (count > 0 ? ` ${t('signOutWaiting', { count })}` : ''),
     confirmLabel: translator(commonStrings, currentLanguage())('signOut'),
     icon: 'log-out-outline',
     danger: true,

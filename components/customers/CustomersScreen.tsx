@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
+import { StaleCopy } from '@/components/queue/StaleCopy';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { ChipRow } from '@/components/ui/Chip';
@@ -9,7 +10,6 @@ import { FactRow } from '@/components/ui/FactRow';
 import { Column } from '@/components/ui/Flex';
 import { Empty, LoadFailure, Loading } from '@/components/ui/Placeholders';
 import { SearchBox } from '@/components/ui/SearchBox';
-import { StaleMarker } from '@/components/ui/StaleMarker';
 import { Text } from '@/components/ui/Text';
 import { customerSearchText } from '@/domain/customers';
 import { sumOf } from '@/domain/fixed-point';
@@ -21,7 +21,7 @@ import { customerStrings } from '@/locales/customers';
 import { till } from '@/services/device';
 import type { TillCustomer } from '@/services/replica/state';
 import { useCan } from '@/stores/account';
-import { useOnline, useReplica } from '@/stores/replica';
+import { useReplica } from '@/stores/replica';
 import { STANDING_ACCENT, standingOf } from './standing';
 
 type Listed = TillCustomer & { searchText: string };
@@ -52,8 +52,7 @@ export function CustomersScreen(): ReactElement {
   const common = useStrings(commonStrings);
   const format = useFormat();
   const mayEdit = useCan('editCustomers');
-  const online = useOnline();
-  const { ready, failure, syncedAt } = useReplica((replica) => replica);
+  const { ready, failure } = useReplica((replica) => replica);
   const [query, setQuery] = useState('');
   const [group, setGroup] = useState<(typeof GROUPS)[number]>('all');
 
@@ -132,7 +131,7 @@ export function CustomersScreen(): ReactElement {
         )
       }
     >
-      {ready && !online && <StaleMarker since={syncedAt} />}
+      <StaleCopy />
       <SearchBox label={t('search')} value={query} onChangeText={setQuery} />
       <ChipRow
         label={t('account')}

@@ -1,7 +1,8 @@
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { isOverlayOpen } from '@/components/ui/overlays';
-import { keepAppOffline } from '@/services/offline-app';
+import { till } from '@/services/device';
+import { keepAppOffline, type Activity } from '@/services/offline-app';
 import { carts } from '@/stores/cart';
 
 const RESTING_SCREENS = ['/', '/sale', '/stock', '/summary', '/more'];
@@ -9,6 +10,12 @@ const RESTING_SCREENS = ['/', '/sale', '/stock', '/summary', '/more'];
 const INSTALL_DELAY_MS = 500;
 
 let currentScreen = '';
+
+const activity: Activity = {
+  inMidSale: () => carts.state.getState().cart.lines.length > 0,
+  atRest: () => RESTING_SCREENS.includes(currentScreen) && !isOverlayOpen(),
+  onReconnect: (listener) => void till.connection.subscribe(({ online }) => online && listener()),
+};
 
 /** Call once, at the root. */
 export function useOfflineApp(): void {
@@ -18,10 +25,7 @@ export function useOfflineApp(): void {
   }, [pathname]);
 
   useEffect(() => {
-    const timer = setTimeout(keepAppOffline, INSTALL_DELAY_MS, {
-      inMidSale: () => carts.state.getState().cart.lines.length > 0,
-      atRest: () => RESTING_SCREENS.includes(currentScreen) && !isOverlayOpen(),
-    });
+    const timer = setTimeout(keepAppOffline, INSTALL_DELAY_MS, activity);
     return () => clearTimeout(timer);
   }, []);
 }

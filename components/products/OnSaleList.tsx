@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
+import { StaleCopy } from '@/components/queue/StaleCopy';
 import { Empty, LoadFailure, Loading } from '@/components/ui/Placeholders';
 import { Text } from '@/components/ui/Text';
 import type { Catalogue, TillProduct } from '@/domain/catalogue';
@@ -68,6 +69,7 @@ export function OnSaleList({ query, categoryId }: ListFilters): ReactElement {
   if (!ready) return failure ? <LoadFailure error={failure} onRetry={till.replica.pull} /> : <Loading />;
   return (
     <>
+      <StaleCopy />
       <Text role="status" variant="label" tone="muted">
         {t('count', { count: items.length, total: format.count(items.length) })}
       </Text>

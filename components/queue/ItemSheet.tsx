@@ -19,6 +19,7 @@ import { changeableAmount, paidInsteadBy } from '@/services/queue/contents';
 import type { QueueItem } from '@/services/queue/item';
 import { useCan } from '@/stores/account';
 import { useQueue } from '@/stores/queue';
+import { itemTitle } from './item-title';
 import { ItemFacts } from './ItemFacts';
 
 interface Props {
@@ -72,7 +73,7 @@ export function ItemSheet({ item, detailed, onClose }: Props): ReactElement {
   const waitingNote = heldBack ? t('makerMustSignIn', { name: item.makerName }) : t('goesByItself');
 
   return (
-    <Sheet title={t(`kind.${item.kind}`)} dirty={reason !== ''} onClose={onClose} footer={footer}>
+    <Sheet title={itemTitle(item, t)} dirty={reason !== ''} onClose={onClose} footer={footer}>
       <Notice kind="error" message={failure ?? (detailed ? item.refusal?.message : undefined)} />
       <Notice message={item.refusal ? (settles ? undefined : t('askManager')) : waitingNote} />
       <Notice message={detailed ? undefined : t('someoneElses', { name: item.makerName })} />

@@ -1,11 +1,9 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { useStrings } from '@/hooks/useStrings';
 import { queueStrings } from '@/locales/queue';
 import { useOutage, useQueue } from '@/stores/queue';
-
-const openList = (): void => router.navigate('/queue');
 
 /** Shows nothing during ordinary online selling, when items pass through the queue at once. */
 export function QueueBanner(): ReactElement {
@@ -13,6 +11,7 @@ export function QueueBanner(): ReactElement {
   const outage = useOutage();
   const count = useQueue((queue) => (outage ? queue.waiting.length : 0));
   const refused = useQueue((queue) => queue.needsAttention.length);
+  const openList = usePathname() === '/queue' ? undefined : () => router.navigate('/queue');
   const recovered = outage === 'catchingUp';
   return (
     <>

@@ -1,7 +1,7 @@
+import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { Badge } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -14,11 +14,13 @@ import { useStrings } from '@/hooks/useStrings';
 import { useWhen } from '@/hooks/useWhen';
 import { queueStrings } from '@/locales/queue';
 import { fetchRefusedItems } from '@/repositories/queue';
-import { till } from '@/services/device';
 import type { QueueItem } from '@/services/queue/item';
 import { useCan, useStoreId, useUser } from '@/stores/account';
 import { useQueue } from '@/stores/queue';
+import { useOpenRegister } from '@/stores/replica';
+import { itemTitle } from './item-title';
 import { ItemSheet } from './ItemSheet';
+import { ResendAll, SendNow } from './QueueActions';
 
 const ICONS: Record<QueueKind, IconName> = {
   register: 'lock-open-outline',
@@ -36,6 +38,8 @@ export function QueueScreen(): ReactElement {
   const settles = useCan('settleQueue');
   const waiting = useQueue((queue) => queue.waiting);
   const refusedHere = useQueue((queue) => queue.needsAttention);
+  const heldBack = useQueue((queue) => queue.stalled === 'signIn');
+  const registerOpen = useOpenRegister() !== null;
   const known = useServerData(['refused-items', storeId], () => fetchRefusedItems(storeId), {
     enabled: settles,
   });
@@ -49,12 +53,14 @@ export function QueueScreen(): ReactElement {
   const open = items.find((item) => item.ref === openRef);
   const maySee = (item: QueueItem): boolean =>
     user.role === 'admin' || item.makerId === user.id || (settles && user.storeIds.includes(item.storeId));
+  const stranded = settles ? items.filter((item) => (item.refusal || heldBack) && maySee(item)) : [];
+  const needRegister = !registerOpen && stranded.some((item) => item.refusal?.code === 'register_not_found');
 
   const row = (item: QueueItem): ReactElement => (
     <ListRow
       icon={ICONS[item.kind]}
       accent={item.refusal ? 'red' : 'amber'}
-      title={[t(`kind.${item.kind}`), item.body.receiptNo].filter(Boolean).join(' ')}
+      title={itemTitle(item, t)}
       subtitle={`${when(item.at)} · ${item.makerName}`}
       remark={maySee(item) ? item.refusal?.message : undefined}
       value={maySee(item) ? format.money(item.amount) : undefined}
@@ -81,13 +87,14 @@ export function QueueScreen(): ReactElement {
       back="/"
       width="form"
       scroll={false}
-      footer={
-        waiting.length > 0 && (
-          <Button label={t('sendNow')} icon="cloud-upload-outline" onPress={till.retryNow} />
-        )
-      }
+      footer={stranded.length > 1 ? <ResendAll items={stranded} /> : waiting.length > 0 && <SendNow />}
     >
       <Notice message={known.error ? t('otherTills') : undefined} />
+      <Notice
+        kind="warning"
+        message={needRegister ? t('needRegister') : undefined}
+        onPress={() => router.push('/register/open')}
+      />
       <VirtualList items={items} keyOf={(item) => item.ref} renderRow={row} empty={empty} />
       {open && <ItemSheet item={open} detailed={maySee(open)} onClose={() => setOpenRef(undefined)} />}
     </Screen>

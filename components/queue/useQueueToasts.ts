@@ -4,6 +4,7 @@ import { toast } from '@/components/ui/Toast';
 import { useStrings } from '@/hooks/useStrings';
 import { queueStrings } from '@/locales/queue';
 import { till } from '@/services/device';
+import { itemTitle } from './item-title';
 
 /** Tells the user what the server said about an item that was sent in the background. */
 export function useQueueToasts(): void {
@@ -13,7 +14,7 @@ export function useQueueToasts(): void {
       till.listen((event) => {
         if (event.type === 'refused') {
           const text = t('refused', {
-            what: t(`kind.${event.item.kind}`),
+            what: itemTitle(event.item, t),
             cause: event.item.refusal?.message ?? '',
           });
           toast.error(text, { label: t('show'), onPress: () => router.navigate('/queue') });

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { ServerAddress } from '@/components/account/ServerAddress';
 import { LanguageSwitch } from '@/components/layout/LanguageSwitch';
 import { Screen } from '@/components/layout/Screen';
+import { StaleCopy } from '@/components/queue/StaleCopy';
 import { ThemeSwitch } from '@/components/layout/ThemeSwitch';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -25,6 +26,7 @@ function Administration(): ReactElement {
   if (!settings) return failure ? <LoadFailure error={failure} onRetry={till.retryNow} /> : <Loading />;
   return (
     <>
+      <StaleCopy />
       {managesStores && <StoresCard stores={settings.stores} />}
       <BusinessCard business={settings.business} />
     </>

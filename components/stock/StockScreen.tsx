@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
+import { StaleCopy } from '@/components/queue/StaleCopy';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Flex';
 import { LoadFailure, Loading } from '@/components/ui/Placeholders';
-import { StaleMarker } from '@/components/ui/StaleMarker';
 import { useStrings } from '@/hooks/useStrings';
 import { commonStrings } from '@/locales/common';
 import { stockStrings } from '@/locales/stock';
@@ -25,10 +25,6 @@ function StockList(): ReactElement {
       <StockTable {...{ filter, onChange, tabs }} />
     </>
   );
-}
-
-function Staleness(): ReactElement {
-  return <StaleMarker since={useReplica((state) => state.syncedAt)} onRetry={till.retryNow} />;
 }
 
 export function StockScreen(): ReactElement {
@@ -58,7 +54,7 @@ export function StockScreen(): ReactElement {
         )
       }
     >
-      {ready && !live && <Staleness />}
+      <StaleCopy />
       {ready ? (
         <StockList />
       ) : failure ? (

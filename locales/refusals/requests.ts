@@ -13,7 +13,8 @@ export const requestRefusals = strings({
     forbidden: 'Your role does not allow this',
     store_forbidden: 'You do not have access to this store',
     client_ref_reused: 'This clientRef already belongs to another record',
-    device_save_failed: 'This device could not save it ({{cause}}). Free some space, then try again',
+    device_save_failed:
+      "This device could not save it ({{cause}}). Let waiting items go to the server or free some space, but never clear this app's data",
   },
   tr: {
     unreachable: 'Sunucuya ulaşılamıyor',
@@ -27,6 +28,7 @@ export const requestRefusals = strings({
     forbidden: 'Rolünüz buna izin vermiyor',
     store_forbidden: 'Bu mağazaya erişiminiz yok',
     client_ref_reused: 'Bu clientRef başka bir kayda ait',
-    device_save_failed: 'Bu cihaz kaydedemedi ({{cause}}). Yer açıp yeniden deneyin',
+    device_save_failed:
+      'Bu cihaz kaydedemedi ({{cause}}). Bekleyen kayıtların sunucuya gitmesini sağlayın ya da yer açın, ancak bu uygulamanın verilerini asla silmeyin',
   },
 });

@@ -11,6 +11,8 @@ export interface Attention {
   review(): Promise<void>;
   /** Sends an item as the signed-in manager, credited to its maker, with any fields of its body replaced. */
   resend(item: QueueItem, changes?: Record<string, unknown>): Promise<void>;
+  /** Resends each, oldest first, and returns how many were refused again. Any other failure stops it. */
+  resendAll(items: readonly QueueItem[]): Promise<number>;
   discard(item: QueueItem, reason: string): Promise<void>;
 }
 
@@ -82,18 +84,30 @@ export function createAttention({ client, items, currentUserId, ...parts }: Atte
     await items.remove([item]);
   }
 
+  async function resend(item: QueueItem, changes?: Record<string, unknown>): Promise<void> {
+    try {
+      await mending({ ...item, body: { ...item.body, ...changes } }, post);
+    } catch (error) {
+      const { waiting, needsAttention } = items.state.getState();
+      if (isRefused(error) && [...waiting, ...needsAttention].some(({ ref }) => ref === item.ref))
+        await items.setAside({ ...item, refusal: { code: error.code, message: error.message } });
+      throw error;
+    }
+  }
+
   return {
     review: () => (reviewing ??= reviewAll().finally(() => (reviewing = undefined))),
+    resend,
 
-    async resend(item, changes) {
-      try {
-        await mending({ ...item, body: { ...item.body, ...changes } }, post);
-      } catch (error) {
-        if (isRefused(error) && !item.refusal) {
-          await items.setAside({ ...item, refusal: { code: error.code, message: error.message } });
-        }
-        throw error;
+    async resendAll(stranded) {
+      let refused = 0;
+      for (const item of [...stranded].sort((a, b) => a.order - b.order)) {
+        await resend(item).catch((error: unknown) => {
+          if (!isRefused(error)) throw error;
+          refused += 1;
+        });
       }
+      return refused;
     },
 
     async discard(item, reason) {

@@ -3,7 +3,7 @@ import { refuseUnsaved, type ListableStore } from '@/services/storage/types';
 import type { NewItem, QueueItem } from './item';
 import { packItem, unpackItem } from './stored';
 
-const KEY_PREFIX = 'queue.';
+export const KEY_PREFIX = 'queue.';
 
 export interface QueueState {
   /** In sending order. */
