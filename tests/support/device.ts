@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { WebSocket } from 'ws';
 
-export function memoryStore() {
-  const entries = new Map();
+export function memoryStore(initial = []) {
+  const entries = new Map(initial);
   return {
     entries,
     getItem: async (key) => entries.get(key) ?? null,
