@@ -47,6 +47,7 @@ export const kitStrings = strings({
     notFound: 'There is no such page',
     notFoundHint: 'The address may be mistyped or out of date.',
     goHome: 'Go to Home',
+    backToSale: 'Back to Sale',
     crashed: 'This screen could not be shown',
   },
   tr: {
@@ -94,6 +95,7 @@ export const kitStrings = strings({
     notFound: 'Böyle bir sayfa yok',
     notFoundHint: 'Adres yanlış yazılmış ya da eskimiş olabilir.',
     goHome: 'Ana sayfaya git',
+    backToSale: 'Satışa dön',
     crashed: 'Bu ekran gösterilemedi',
   },
 });

@@ -37,7 +37,8 @@ function holdWhileInUse(activity: Activity): () => void {
   return check;
 }
 
-async function installAndUpdate(activity: Activity): Promise<void> {
+/** Reloads as a new version once one is installed and no tab is in use. */
+function takeNewVersions(activity: Activity): void {
   const workers = navigator.serviceWorker;
   let controlled = Boolean(workers.controller);
   const checkUse = holdWhileInUse(activity);
@@ -46,18 +47,20 @@ async function installAndUpdate(activity: Activity): Promise<void> {
     controlled = true;
   });
 
-  await workers.register('/sw.js');
-  const registration = await workers.ready;
-  const lookForUpdate = (): void => void registration.update().catch(() => undefined);
-  setInterval(lookForUpdate, LOOK_FOR_UPDATE_EVERY_MS);
-  activity.onReconnect(lookForUpdate);
-  setInterval(() => {
-    checkUse();
-    if (!registration.waiting) return;
-    void navigator.locks.request(IN_USE_LOCK, { ifAvailable: true }, (lock) => {
-      if (lock) registration.waiting?.postMessage({ type: 'SKIP_WAITING' });
-    });
-  }, CHECK_EVERY_MS);
+  void workers.ready.then((registration) =>
+    setInterval(() => {
+      checkUse();
+      if (!registration.waiting) return;
+      void navigator.locks.request(IN_USE_LOCK, { ifAvailable: true }, (lock) => {
+        if (lock) registration.waiting?.postMessage({ type: 'SKIP_WAITING' });
+      });
+    }, CHECK_EVERY_MS),
+  );
+}
+
+async function installLatest(): Promise<void> {
+  const registration = await navigator.serviceWorker.register('/sw.js');
+  if (registration.active) await registration.update();
 }
 
 /** Keeps the app and its data on this device, and takes a new version once no tab is in use. */
@@ -65,6 +68,14 @@ export function keepAppOffline(activity: Activity): void {
   if (__DEV__) return;
   // Without it, a browser that is short of space may clear the queue.
   navigator.storage?.persist?.().catch(() => undefined);
-  const installing = 'serviceWorker' in navigator ? installAndUpdate(activity) : Promise.reject();
-  installing.catch(warmBrowserCache).catch(() => undefined);
+  if ('serviceWorker' in navigator) takeNewVersions(activity);
+
+  // It is repeated, because an outage can cut an installation short.
+  const fetchApp = (): void =>
+    void installLatest()
+      .catch(warmBrowserCache)
+      .catch(() => undefined);
+  fetchApp();
+  setInterval(fetchApp, LOOK_FOR_UPDATE_EVERY_MS);
+  activity.onReconnect(fetchApp);
 }

@@ -1,9 +1,11 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Empty, LoadFailure } from '@/components/ui/Placeholders';
+import { Empty } from '@/components/ui/Placeholders';
+import { explain } from '@/domain/refusal';
 import { useStrings } from '@/hooks/useStrings';
 import { commonStrings } from '@/locales/common';
 import { kitStrings } from '@/locales/kit';
+import { useLanguage } from '@/stores/preferences';
 import { Screen } from './Screen';
 
 export function NotFoundScreen(): ReactElement {
@@ -22,5 +24,19 @@ export function NotFoundScreen(): ReactElement {
 
 /** A route that exports this as `ErrorBoundary` shows it when its screen throws. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
-  return <LoadFailure title={useStrings(kitStrings)('crashed')} error={error} onRetry={retry} />;
+  const t = useStrings(kitStrings);
+  // A screen whose code could not be fetched fails again until a reload, and that must not stop the selling.
+  const backToSale = (): void => {
+    router.replace('/sale');
+    void retry();
+  };
+  return (
+    <Empty
+      icon="alert-circle-outline"
+      accent="red"
+      title={t('crashed')}
+      message={explain(error, useLanguage())}
+      action={{ label: t('backToSale'), icon: 'cart-outline', onPress: backToSale }}
+    />
+  );
 }

@@ -4,23 +4,22 @@ import { DAY, HOUR } from '@/domain/day';
 import { cameraFrame, y4mOf } from '@/tests/support/barcodes';
 import { chromiumOptions } from '@/tests/support/chromium';
 import { expect } from './fixtures';
-import { banner, button, confirm, MILK, scanMilk, sellMilk, test, untilInstalled, untilSent } from './outage';
+import {
+  banner,
+  button,
+  confirm,
+  MILK,
+  scanMilk,
+  sellMilk,
+  test,
+  untilCopySaved,
+  untilInstalled,
+  untilSent,
+} from './outage';
 
 test.use({ serviceWorkers: 'allow' });
 
 const levels = (shop) => shop.admin.get(`/stock?storeId=${shop.storeId}`);
-
-/** Counts on the device's storage being written before the test closes the browser. */
-async function untilCopySaved(page, text) {
-  const readAll = () =>
-    new Promise((resolve) => {
-      indexedDB.open('keyval-store').onsuccess = ({ target: { result } }) => {
-        result.transaction('keyval').objectStore('keyval').getAll().onsuccess = ({ target }) =>
-          resolve(target.result.join());
-      };
-    });
-  await expect.poll(() => page.evaluate(readAll)).toContain(text);
-}
 
 test('Acceptance 10: two sales made offline, with a reload between them, are each stored once', async ({
   shop,

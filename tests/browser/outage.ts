@@ -79,6 +79,18 @@ export async function untilInstalled(page) {
     .toBe(true);
 }
 
+/** Copies of the server's data are written to the device a moment after they are shown. */
+export async function untilCopySaved(page, text) {
+  const readAll = () =>
+    new Promise((resolve) => {
+      indexedDB.open('keyval-store').onsuccess = ({ target: { result } }) => {
+        result.transaction('keyval').objectStore('keyval').getAll().onsuccess = ({ target }) =>
+          resolve(target.result.join());
+      };
+    });
+  await expect.poll(() => page.evaluate(readAll)).toContain(text);
+}
+
 /** The back-off can hold a till for 15 seconds. */
 export const untilSent = (page) => expect(banner(page)).toHaveCount(0, { timeout: 45_000 });
 

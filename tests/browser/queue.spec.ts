@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { HOUR } from '@/domain/day';
 import { expect } from './fixtures';
 import {
@@ -10,6 +11,7 @@ import {
   signIn,
   signOut,
   test,
+  untilCopySaved,
   untilSent,
 } from './outage';
 
@@ -25,6 +27,7 @@ async function changeUser(page, next) {
 test('refused sales wait for a manager, who resends one, changes one and discards one', async ({
   shop,
   visit,
+  page,
 }) => {
   test.slow();
   await shop.addProduct({ barcodes: [MILK], stock: '10' });
@@ -33,7 +36,15 @@ test('refused sales wait for a manager, who resends one, changes one and discard
     shop.admin.put(`/customers/${customer.id}`, { name: customer.name, creditLimit });
   await shop.openRegister();
   const [cashier, manager] = [await shop.addStaff('cashier'), await shop.addStaff('manager')];
-  const page = await visit('/sale', { as: cashier });
+  // As over plain HTTP, where only the browser's cache holds the screens that have not been opened yet.
+  await page.addInitScript(() => delete Navigator.prototype.serviceWorker);
+  const lastFile = JSON.parse(readFileSync('dist/web/app-files.json', 'utf8')).at(-1);
+  const cached = page.waitForEvent('requestfinished', {
+    predicate: (request) => request.resourceType() === 'fetch' && request.url().endsWith(encodeURI(lastFile)),
+    timeout: 60_000,
+  });
+  await visit('/sale', { as: cashier });
+  await cached;
 
   await page.evaluate(() => {
     const look = () => (window.sawBanner ||= Boolean(document.querySelector('[data-testid=offline-banner]')));
@@ -96,12 +107,13 @@ test('two tabs, full storage, an expired token and a change of user lose and lea
   context,
 }) => {
   test.slow();
-  await shop.addProduct({ barcodes: [MILK], stock: '10', costPrice: '17.77' });
+  const milk = await shop.addProduct({ barcodes: [MILK] });
   await shop.addStore('Harbour');
-  await shop.openRegister();
+  await shop.sell(await shop.openRegister(), [[milk]]);
   const cashier = await shop.addStaff('cashier');
   const page = await visit('/summary');
   await expect(page.getByText('Gross profit')).toBeVisible();
+  await untilCopySaved(page, 'grossProfit');
   await page.goto('/sale');
   const tab = await context.newPage();
   await tab.goto('/sale');
@@ -135,10 +147,10 @@ test('two tabs, full storage, an expired token and a change of user lose and lea
   shop.comeBack();
   await signIn(page, cashier);
   await page.getByTestId('store-option').click();
-  await expect.poll(() => shop.admin.get('/sales'), { timeout: 45_000 }).toHaveLength(2);
+  await expect.poll(() => shop.admin.get('/sales'), { timeout: 45_000 }).toHaveLength(3);
   await expect(tab.getByText(cashier.user.displayName).first()).toBeVisible();
   for (const each of [page, tab]) await untilSent(each);
-  expect(await shop.admin.get('/sales')).toMatchObject(Array(2).fill({ cashierId: shop.admin.user.id }));
+  expect(await shop.admin.get('/sales')).toMatchObject(Array(3).fill({ cashierId: shop.admin.user.id }));
   await expect
     .poll(() => page.evaluate((id) => localStorage.getItem(`tokens.${id}`), shop.admin.user.id))
     .toBeNull();
@@ -164,6 +176,9 @@ test('after a restore the till reloads its copy, and its waiting sales go once t
   await expect(page.getByTestId('quick-key')).toHaveCount(2);
   shop.goDown();
   await sellMilk(page);
+  // This browser never got a copy of the other screens.
+  await page.getByText('History', { exact: true }).click();
+  await button(page, 'Back to Sale').click();
   await sellMilk(page);
 
   const restored = await shop.restore();
