@@ -100,6 +100,16 @@ describe('POST /sales', () => {
     ]);
   });
 
+  it('takes a weight from a till that has not heard of a change to pieces, for 30 days', async () => {
+    const { shop, milk: olives, attempt, rows } = await openShop({ unit: 'kg', costPrice: '10.00' });
+    await shop.admin.put(`/products/${olives.id}`, { unit: 'piece', costPrice: '4.00' });
+    shop.advance(29 * DAY);
+    await attempt([[olives, '0.500']]);
+    expect(await rows('saleLines')).toMatchObject([{ unit: 'kg', quantity: 500, cost: 500 }]);
+    shop.advance(2 * DAY);
+    expect((await attempt([[olives, '0.500']])).error.code).toBe('sold_by_piece');
+  });
+
   it('takes any price for a product whose price is asked at the till', async () => {
     const { milk, attempt } = await openShop({ askPrice: true });
     expect((await attempt([[{ ...milk, salePrice: '7.77' }]])).data).toMatchObject({

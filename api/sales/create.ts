@@ -12,7 +12,6 @@ import { sumOf } from '@/domain/fixed-point';
 import { LIMITS } from '@/domain/limits';
 import { amountFor } from '@/domain/money';
 import { paidBy, requireWithinCreditLimit, settlePayments, type PaymentLine } from '@/domain/payments';
-import { requireFitsUnit } from '@/domain/quantity';
 import { Refusal } from '@/domain/refusal';
 import { priceSale, type PricedLine } from '@/domain/totals';
 import { loadSale, presentSale } from './load';
@@ -85,8 +84,7 @@ async function storeSale(tx: Tx, id: string, input: SaleInput, cashierId: string
   });
   const priced = priceSale(await withProducts(tx, input.lines, at), input.cartDiscount);
   let stalePrice = false;
-  for (const { product, quantity, unitPrice } of priced.lines) {
-    requireFitsUnit(quantity, product);
+  for (const { product, unitPrice } of priced.lines) {
     if (await isFormerPrice(tx, product, unitPrice)) stalePrice = true;
   }
   const settled = settlePayments(priced.total, input.payments);

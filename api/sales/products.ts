@@ -4,10 +4,11 @@ import type { Tables } from '@/api/db/tables';
 import { COPIED_BY_SALES } from '@/api/products/record';
 import { DAY, type Instant } from '@/domain/day';
 import { moneyText, type Minor } from '@/domain/money';
+import { fitsUnit, requireFitsUnit, type Milli } from '@/domain/quantity';
 import { notFound, Refusal } from '@/domain/refusal';
 
-/** How long a till that has been offline may go on charging a former price. */
-const FORMER_PRICE_LIFE = 30 * DAY;
+/** How long a till that has been offline may go on using a former price or unit. */
+const FORMER_TERMS_LIFE = 30 * DAY;
 
 const COLUMNS = ['id', ...COPIED_BY_SALES, 'salePrice', 'askPrice', 'state', 'updatedAt'] as const;
 export type SoldProduct = Pick<Tables['products'], (typeof COLUMNS)[number]>;
@@ -27,8 +28,25 @@ const selectFormer = statement((db, productId: string, at: Instant) =>
     .limit(1),
 );
 
+/** A fraction of a piece is refused, unless the product was sold by weight or volume until lately. */
+async function inUnitFor(tx: Tx, product: SoldProduct, quantity: Milli): Promise<SoldProduct> {
+  if (fitsUnit(quantity, product.unit)) return product;
+  const former = await tx.db
+    .selectFrom('formerProducts')
+    .select(['unit', 'costPrice'])
+    .where('productId', '=', product.id)
+    .where('replacedAt', '>=', tx.now - FORMER_TERMS_LIFE)
+    .where('unit', '!=', 'piece')
+    .orderBy('version', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  const asSold = { ...product, ...former };
+  requireFitsUnit(quantity, asSold);
+  return asSold;
+}
+
 /** Pairs each line with its product as it was at the sale, archived or not: the goods have already left the shop. */
-export async function withProducts<Line extends { productId: string }>(
+export async function withProducts<Line extends { productId: string; quantity: Milli }>(
   tx: Tx,
   lines: Line[],
   at: Instant,
@@ -49,11 +67,13 @@ export async function withProducts<Line extends { productId: string }>(
       .where('id', '=', id)
       .execute();
   }
-  return lines.map((line) => {
+  const paired = [];
+  for (const line of lines) {
     const product = products.get(line.productId);
     if (!product) throw notFound('product_not_found');
-    return { ...line, product };
-  });
+    paired.push({ ...line, product: await inUnitFor(tx, product, line.quantity) });
+  }
+  return paired;
 }
 
 /** Whether the price is out of date. One that the product has not had lately is refused. */
@@ -63,7 +83,7 @@ export async function isFormerPrice(tx: Tx, product: SoldProduct, price: Minor):
     .selectFrom('formerPrices')
     .select('replacedAt')
     .where('productId', '=', product.id)
-    .where('replacedAt', '>=', tx.now - FORMER_PRICE_LIFE)
+    .where('replacedAt', '>=', tx.now - FORMER_TERMS_LIFE)
     .where((eb) => eb('price', '=', price).or('price', 'is', null))
     .executeTakeFirst();
   if (!former) throw new Refusal('price_not_allowed', { name: product.name, price: moneyText(price) });
