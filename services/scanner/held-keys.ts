@@ -1,8 +1,10 @@
-import { FAST_KEY_GAP_MS } from '@/domain/scan/keystrokes';
 import { writeField, type TextBox } from './page-fields';
 
 // A fast scanner sends keys quicker than a slow till can draw them, and its Enter would wait behind them all.
 // So a burst is kept out of the scan field, and only put in if it turns out not to end as a scan.
+
+/** Longer than a burst's gaps, and too short for someone typing a digit to notice. */
+const HOLD_MS = 16;
 
 let held: { box: TextBox; text: string } | undefined;
 let timer: ReturnType<typeof setTimeout> | undefined;
@@ -27,5 +29,5 @@ export function holdKey(event: KeyboardEvent, box: TextBox): void {
   if (held?.box !== box) releaseHeldKeys();
   held = { box, text: (held?.text ?? '') + event.key };
   clearTimeout(timer);
-  timer = setTimeout(releaseHeldKeys, FAST_KEY_GAP_MS);
+  timer = setTimeout(releaseHeldKeys, HOLD_MS);
 }

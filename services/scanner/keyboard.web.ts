@@ -78,7 +78,10 @@ function onCharacter(event: KeyboardEvent, text: string, usText?: string): void 
       else swallow(event);
     }
   }
-  if (isScanBox(box) && text === event.key && trail.inBurstAt(event.timeStamp)) holdKey(event, box);
+  const inBurst = trail.inBurstAt(event.timeStamp);
+  if (!inBurst) releaseHeldKeys();
+  // A digit may well begin a burst.
+  if (isScanBox(box) && text === event.key && (inBurst || /\d/.test(text))) holdKey(event, box);
   else releaseHeldKeys();
   trail.push({ text, usText, at: event.timeStamp }, snapshotOf(box));
   keyRecorded = true;

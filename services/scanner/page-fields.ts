@@ -44,7 +44,7 @@ export function restoreFields(snapshots: readonly (FieldSnapshot | undefined)[])
   for (const snapshot of snapshots) {
     if (!snapshot || restored.has(snapshot.box)) continue;
     restored.add(snapshot.box);
-    writeField(snapshot);
+    if (snapshot.box.value !== snapshot.value) writeField(snapshot);
   }
 }
 
