@@ -13,6 +13,8 @@ const UNUSED = [
   { from: /expo-router/, name: /^expo-symbols$/ },
   // Messages in dozens of languages. Ours are in locales/.
   { from: /[\\/]zod[\\/]/, name: /locales\/index\.c?js$/ },
+  // Turning schemas into code or JSON, and back. Only the server publishes its schemas.
+  { from: /[\\/]zod[\\/]/, name: /\/(compile|serialize|deserialize|from-json-schema)\.c?js$/ },
 ];
 
 config.resolver.resolveRequest = (context, name, platform) =>
