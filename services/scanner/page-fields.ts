@@ -48,6 +48,9 @@ export function restoreFields(snapshots: readonly (FieldSnapshot | undefined)[])
   }
 }
 
+/** One function, so that adding it again for each key adds nothing. */
+const allowKeyboard = ({ target }: Event): void => (target as TextBox).removeAttribute('inputmode');
+
 /** Moves the focus to the scan field, unless there is none or a dialog covers it. */
 export function focusScanBox(): TextBox | undefined {
   const dialog = Array.from(document.querySelectorAll('[aria-modal="true"]')).at(-1);
@@ -55,7 +58,6 @@ export function focusScanBox(): TextBox | undefined {
   if (!box || box === document.activeElement) return box;
   // The keys come from hardware, so a tablet keeps its own keyboard down until the field is tapped.
   box.inputMode = 'none';
-  const allowKeyboard = (): void => box.removeAttribute('inputmode');
   box.addEventListener('pointerdown', allowKeyboard, { once: true });
   box.focus({ preventScroll: true });
   return box === document.activeElement ? box : undefined;
