@@ -59,8 +59,8 @@ function takeNewVersions(activity: Activity): void {
 }
 
 async function installLatest(): Promise<void> {
-  const registration = await navigator.serviceWorker.register('/sw.js');
-  if (registration.active) await registration.update();
+  await navigator.serviceWorker.register('/sw.js');
+  await (await navigator.serviceWorker.ready).update();
 }
 
 /** Keeps the app and its data on this device, and takes a new version once no tab is in use. */

@@ -5,8 +5,16 @@ import { BLANK_RECORD, entryAsRecord } from '@/domain/records';
 import { customerIdIn, saleIn } from './contents';
 import type { QueueItem } from './item';
 
+/** A backlog changes a hundred times as it drains, and reading thousands of items again each time would stall it. */
+const known = new WeakMap<QueueItem, HistoryItem | undefined>();
+
 /** A waiting item as History will list it once it is stored. A register opening is not listed. */
 export function recordIn(item: QueueItem): HistoryItem | undefined {
+  if (!known.has(item)) known.set(item, readRecord(item));
+  return known.get(item);
+}
+
+function readRecord(item: QueueItem): HistoryItem | undefined {
   const { ref: id, storeId, at, amount, makerId: userId, makerName: userName } = item;
   const common = {
     ...BLANK_RECORD,
