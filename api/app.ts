@@ -50,7 +50,7 @@ async function serveApi(api: FastifyInstance, services: Services): Promise<void>
   await api.register(compress, {
     threshold: COMPRESS_FROM_BYTES,
     encodings: ['gzip'],
-    zlibOptions: { level: 1 },
+    zlibOptions: { level: 1, chunkSize: 65_536 },
     globalDecompression: false,
   });
 

@@ -11,7 +11,7 @@ import { Refusal } from '@/domain/refusal';
 import { SALE_REASONS } from '@/domain/stock';
 import type { Findings, ReportScope } from './scope';
 
-const PRODUCTS_A_QUERY = 1000;
+const PRODUCTS_A_QUERY = 2500;
 const DESCRIPTION = ['products.id', 'name', 'barcodes', 'categoryId', 'unit', 'state'] as const;
 
 type Described = Pick<Tables['products'], 'id' | 'name' | 'barcodes' | 'categoryId' | 'unit' | 'state'>;
