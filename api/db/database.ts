@@ -28,6 +28,8 @@ export interface Database {
   read<Result>(work: Work<Result>): Promise<Result>;
   /** Reads that may take long, from one snapshot, without holding up sales. */
   readInBackground<Result>(work: Work<Result>): Promise<Result>;
+  /** The same, for work that can be shared out among readers. */
+  readInParallel: Engine['sharedSnapshot'];
   /** Reads of a day's size, from one snapshot. They hold up no sale, and wait for no long read. */
   readAside<Result>(work: Work<Result>): Promise<Result>;
   /** Resolves once the write is on disk. Writes take turns, so none needs a lock of its own. */
@@ -101,6 +103,7 @@ export async function databaseOn(engine: Engine, clock: Clock): Promise<Database
     engine,
     read: (work) => engine.snapshot(engine.db, work),
     readInBackground: (work) => engine.snapshot(engine.backgroundDb, work),
+    readInParallel: engine.sharedSnapshot,
     readAside: (work) => engine.snapshot(engine.asideDb, work),
     write: (work) =>
       new Promise((resolve, reject) => {

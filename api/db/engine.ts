@@ -1,6 +1,8 @@
 import type { CreateTableBuilder, RawBuilder } from 'kysely';
 import type { Db } from './tables';
 
+export type Readers = [Db, ...Db[]];
+
 /** Everything in which SQLite and PostgreSQL differ. Queries and migrations are written once, on top of it. */
 export interface Engine {
   name: 'sqlite' | 'postgres';
@@ -11,6 +13,8 @@ export interface Engine {
   asideDb: Db;
   /** Reads from one consistent snapshot. */
   snapshot<Result>(db: Db, work: (db: Db) => Promise<Result>): Promise<Result>;
+  /** Reads in the background through one or more handles that work side by side and see the same snapshot. */
+  sharedSnapshot<Result>(work: (readers: Readers) => Promise<Result>): Promise<Result>;
   /** Tells other server processes of a change, once the transaction commits. */
   announce(db: Db, topics: string[]): Promise<void>;
   onAnnouncement(listener: (topic: string) => void): Promise<void>;

@@ -21,6 +21,9 @@ function connect(connectionString: string, max: number): Kysely<Tables> {
   return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
 }
 
+const snapshot: Engine['snapshot'] = (from, work) =>
+  from.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work);
+
 export function postgresEngine(connectionString: string): Engine {
   const db = connect(connectionString, 10);
   const backgroundDb = connect(connectionString, 3);
@@ -48,8 +51,8 @@ export function postgresEngine(connectionString: string): Engine {
     db,
     backgroundDb,
     asideDb,
-    snapshot: (from, work) =>
-      from.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work),
+    snapshot,
+    sharedSnapshot: (work) => snapshot(backgroundDb, (reader) => work([reader])),
     async announce(on, topics) {
       await sql`select pg_notify(${CHANNEL}, topic) from unnest(${topics}::text[]) as topic`.execute(on);
     },

@@ -4,6 +4,7 @@ import type { Engine } from './engine';
 import { backgroundCheckpoints } from './sqlite-checkpoints';
 import { kyselyOver, type RunSql } from './sqlite-driver';
 import { connectionOnThread } from './sqlite-thread';
+import type { Db } from './tables';
 
 export const IN_MEMORY = ':memory:';
 const CACHED_STATEMENTS = 500;
@@ -36,6 +37,11 @@ function cachingRunner(connection: Sqlite.Database, onCommit: () => void): RunSq
   };
 }
 
+const snapshot: Engine['snapshot'] = (from, work) =>
+  from.transaction().setAccessMode('read only').execute(work);
+const startReading = (reader: Db): Promise<unknown> =>
+  reader.selectFrom('serverState').select('id').execute();
+
 export function sqliteEngine(file: string): Engine {
   const connection = new Sqlite(file);
   for (const pragma of WRITER_PRAGMAS) connection.pragma(pragma);
@@ -59,7 +65,18 @@ export function sqliteEngine(file: string): Engine {
     db,
     backgroundDb,
     asideDb,
-    snapshot: (from, work) => from.transaction().setAccessMode('read only').execute(work),
+    snapshot,
+    sharedSnapshot: (work) =>
+      snapshot(backgroundDb, async (first) => {
+        if (file === IN_MEMORY) return work([first]);
+        // It lives only as long as the read, so that its memory goes back.
+        const spareDb = connectionOnThread(file, READER);
+        return snapshot(spareDb, async (second) => {
+          // A snapshot starts at its first read, and nothing commits while the writer's connection is held.
+          await db.connection().execute(() => Promise.all([first, second].map(startReading)));
+          return work([first, second]);
+        }).finally(() => spareDb.destroy());
+      }),
     // One process owns the file, so there is nobody else to tell.
     announce: async () => {},
     onAnnouncement: async () => {},

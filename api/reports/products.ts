@@ -1,6 +1,5 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-import { sql, type SelectQueryBuilder } from 'kysely';
-import { fetchPage } from '@/api/db/paging';
+import { sql } from 'kysely';
+import type { Readers } from '@/api/db/engine';
 import type { Db, Tables } from '@/api/db/tables';
 import { summed } from '@/api/summary/sources';
 import type { ProductRow, ReportedProduct, StockRow } from '@/domain/contract/reports';
@@ -9,9 +8,9 @@ import { amountFor, type Minor } from '@/domain/money';
 import type { Milli } from '@/domain/quantity';
 import { Refusal } from '@/domain/refusal';
 import { SALE_REASONS } from '@/domain/stock';
+import { forEachProduct } from './catalogue';
 import type { Findings, ReportScope } from './scope';
 
-const PRODUCTS_A_QUERY = 2500;
 const DESCRIPTION = ['products.id', 'name', 'barcodes', 'categoryId', 'unit', 'state'] as const;
 
 type Described = Pick<Tables['products'], 'id' | 'name' | 'barcodes' | 'categoryId' | 'unit' | 'state'>;
@@ -30,57 +29,49 @@ async function describer(db: Db): Promise<(found: Described, quantity: Milli) =>
   });
 }
 
-/** Sales are served between pages, and the database reads the next page while this one is handled. */
-async function forEachPage<From extends keyof Tables, Found>(
-  query: SelectQueryBuilder<Tables, From, Found>,
-  handle: (page: Found[]) => void,
-): Promise<void> {
-  const pageAt = (cursor?: string) => fetchPage(query, { limit: PRODUCTS_A_QUERY, cursor }, ['products.id']);
-  let page = await pageAt();
-  while (page.nextCursor) {
-    const { data } = page;
-    [page] = await Promise.all([pageAt(page.nextCursor), nextTurn().then(() => handle(data))]);
-  }
-  handle(page.data);
-}
+const highestFirst =
+  <Key extends string>(key: Key) =>
+  (a: Record<Key, number> & ReportedProduct, b: typeof a): number =>
+    b[key] - a[key] || (a.productId < b.productId ? -1 : 1);
 
 /** Each sale or refund line has a movement with its net amount and cost, and one index holds all of those. */
 export async function topProducts(
-  db: Db,
+  readers: Readers,
   { storeIds, span }: ReportScope,
 ): Promise<Findings<ProductRow, Record<'netSales' | 'costOfGoods' | 'grossProfit', Minor>>> {
   // SQLite keeps the order of a cross join, so each product's movements come together and nothing is sorted.
-  const sold = db
-    .selectFrom('products')
-    .crossJoin('stockMovements')
-    .whereRef('productId', '=', 'products.id')
-    .where('storeId', 'in', storeIds)
-    .where('at', '>=', span.start)
-    .where('at', '<', span.end)
-    // Only sales and refunds have revenue, and a number is quicker to test than a text.
-    .where((eb) => eb('revenue', '<>', 0).or('reason', 'in', SALE_REASONS))
-    .groupBy('products.id')
-    .select(DESCRIPTION)
-    .select([
-      summed('delta').as('moved'),
-      summed('revenue').as('netSales'),
-      summed('cost').as('costOfGoods'),
-    ]);
+  const sold = (db: Db) =>
+    db
+      .selectFrom('products')
+      .crossJoin('stockMovements')
+      .whereRef('productId', '=', 'products.id')
+      .where('storeId', 'in', storeIds)
+      .where('at', '>=', span.start)
+      .where('at', '<', span.end)
+      // Only sales and refunds have revenue, and a number is quicker to test than a text.
+      .where((eb) => eb('revenue', '<>', 0).or('reason', 'in', SALE_REASONS))
+      .groupBy('products.id')
+      .select(DESCRIPTION)
+      .select([
+        summed('delta').as('moved'),
+        summed('revenue').as('netSales'),
+        summed('cost').as('costOfGoods'),
+      ]);
   const withProfit = ({ netSales, costOfGoods }: { netSales: Minor; costOfGoods: Minor }) => ({
     netSales,
     costOfGoods,
     grossProfit: netSales - costOfGoods,
   });
 
-  const describe = await describer(db);
+  const describe = await describer(readers[0]);
   const rows: ProductRow[] = [];
-  await forEachPage(sold, (page) => {
-    for (const found of page) rows.push(Object.assign(describe(found, 0 - found.moved), withProfit(found)));
-  });
+  await forEachProduct(readers, sold, (found) =>
+    rows.push(Object.assign(describe(found, 0 - found.moved), withProfit(found))),
+  );
   const netSales = sumOf(rows, (row) => row.netSales);
   const costOfGoods = sumOf(rows, (row) => row.costOfGoods);
   return {
-    rows: rows.sort((a, b) => b.netSales - a.netSales),
+    rows: rows.sort(highestFirst('netSales')),
     totals: withProfit({ netSales, costOfGoods }),
   };
 }
@@ -95,38 +86,38 @@ function totalValue(rows: StockRow[], key: 'costValue' | 'saleValue'): Minor {
 
 /** Works back from today's levels. A level below zero is a counting error, so it takes nothing off the value. */
 export async function stockValue(
-  db: Db,
+  readers: Readers,
   { storeIds, span }: ReportScope,
 ): Promise<Findings<StockRow, Record<'costValue' | 'saleValue', Minor>>> {
   const level = sql<Milli>`quantity - (
     select ${summed('delta')} from "stockMovements" as later
     where later."storeId" = "stockLevels"."storeId" and later."productId" = "stockLevels"."productId"
       and later.at >= ${span.end})`;
-  const describe = await describer(db);
+  const describe = await describer(readers[0]);
   const stocked = new Map<string, StockRow>();
   for (const storeId of storeIds) {
-    const shelves = db
-      .selectFrom('products')
-      .crossJoin('stockLevels')
-      .whereRef('productId', '=', 'products.id')
-      .where('storeId', '=', storeId)
-      .where('state', '<>', 'deleted')
-      .select([...DESCRIPTION, 'costPrice', 'salePrice', level.as('level')]);
-    await forEachPage(shelves, (page) => {
-      for (const shelf of page.filter((one) => one.level > 0)) {
-        const { id, costPrice, salePrice } = shelf;
-        const quantity = shelf.level + (stocked.get(id)?.quantity ?? 0);
-        const [costValue, saleValue] = [amountFor(quantity, costPrice), amountFor(quantity, salePrice)];
-        stocked.set(
-          id,
-          Object.assign(describe(shelf, quantity), { costPrice, salePrice, costValue, saleValue }),
-        );
-      }
+    const shelves = (db: Db) =>
+      db
+        .selectFrom('products')
+        .crossJoin('stockLevels')
+        .whereRef('productId', '=', 'products.id')
+        .where('storeId', '=', storeId)
+        .where('state', '<>', 'deleted')
+        .select([...DESCRIPTION, 'costPrice', 'salePrice', level.as('level')]);
+    await forEachProduct(readers, shelves, (shelf) => {
+      if (shelf.level <= 0) return;
+      const { id, costPrice, salePrice } = shelf;
+      const quantity = shelf.level + (stocked.get(id)?.quantity ?? 0);
+      const [costValue, saleValue] = [amountFor(quantity, costPrice), amountFor(quantity, salePrice)];
+      stocked.set(
+        id,
+        Object.assign(describe(shelf, quantity), { costPrice, salePrice, costValue, saleValue }),
+      );
     });
   }
   const rows = [...stocked.values()];
   return {
-    rows: rows.sort((a, b) => b.costValue - a.costValue),
+    rows: rows.sort(highestFirst('costValue')),
     totals: { costValue: totalValue(rows, 'costValue'), saleValue: totalValue(rows, 'saleValue') },
   };
 }
