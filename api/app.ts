@@ -6,6 +6,7 @@ import { notFound } from '@/domain/refusal';
 import { createThrottle } from './auth/throttle';
 import { loadTokens, type Tokens } from './auth/tokens';
 import type { Clock, Database } from './db/database';
+import { encoderOf } from './http/encode';
 import { sendError } from './http/errors';
 import { mount } from './http/mount';
 import type { Services } from './http/route';
@@ -32,11 +33,9 @@ async function serveApi(api: FastifyInstance, services: Services): Promise<void>
     const result = schema.safeParse(input);
     return result.success ? { value: result.data } : { error: result.error };
   });
-  api.setSerializerCompiler<ZodType>(({ schema }) => (reply) => {
-    const result = schema.safeEncode(reply);
-    // Thrown as it is, a schema's error would be taken for the caller's mistake.
-    if (!result.success) throw new Error(`The reply does not fit its schema: ${result.error.message}`);
-    return JSON.stringify(result.data);
+  api.setSerializerCompiler<ZodType>(({ schema }) => {
+    const encode = encoderOf(schema);
+    return (reply) => JSON.stringify(encode(reply));
   });
   api.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_, body, done) =>
     done(null, body),

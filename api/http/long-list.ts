@@ -1,31 +1,10 @@
 import { Readable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import * as z from 'zod';
+import type * as z from 'zod';
 import { batches } from '@/api/db/statement';
 import type { Endpoint, Page } from '@/domain/contract/endpoint';
 import { LIMITS } from '@/domain/limits';
-
-type Encode = (value: never) => unknown;
-
-const SENT_AS_THEY_ARE = new Set(['string', 'number', 'boolean', 'enum']);
-
-/** Gives what `schema.encode` gives for a valid value, without the checks that take most of its time. */
-function encoderOf(schema: z.ZodType): Encode {
-  if (SENT_AS_THEY_ARE.has(schema.type)) return (value) => value;
-  if (schema instanceof z.ZodCodec)
-    return (value) => schema.def.reverseTransform(value, { value, issues: [] });
-  if (schema instanceof z.ZodNullable) {
-    const encode = encoderOf(schema.unwrap() as z.ZodType);
-    return (value) => (value === null ? null : encode(value));
-  }
-  if (!(schema instanceof z.ZodObject)) return (value) => schema.encode(value);
-  const fields = Object.entries(schema.shape).map(([key, field]) => [key, encoderOf(field)] as const);
-  return (value) => {
-    const encoded: Record<string, unknown> = {};
-    for (const [key, encode] of fields) encoded[key] = encode(value[key]);
-    return encoded;
-  };
-}
+import { encoderOf } from './encode';
 
 /** Longer than any page, as a whole report may be. */
 export const isLongList = (reply: unknown): reply is Page<never> =>
@@ -40,7 +19,7 @@ export function streamList(endpoint: Endpoint, { data, ...rest }: Page<never>): 
   async function* parts(): AsyncGenerator<string> {
     let lead = '{"data":[';
     for (const rows of batches(data, LIMITS.pageSize)) {
-      yield lead + JSON.stringify(rows.map(encodeRow)).slice(1, -1);
+      yield lead + JSON.stringify(rows.map((row) => encodeRow(row))).slice(1, -1);
       lead = ',';
       await nextTurn();
     }
