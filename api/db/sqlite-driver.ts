@@ -12,6 +12,15 @@ import type { Db, Tables } from './tables';
 
 export type RunSql = (sql: string, parameters: readonly unknown[]) => Promise<QueryResult<unknown>>;
 
+/** The driver's own row objects are slower to make, to read and to pass between threads than these. */
+export function rowsOf(columns: string[], tuples: unknown[][]): Record<string, unknown>[] {
+  return tuples.map((values) => {
+    const row: Record<string, unknown> = {};
+    for (let index = 0; index < columns.length; index++) row[columns[index]!] = values[index];
+    return row;
+  });
+}
+
 /** Each migration then applies whole or not at all. */
 class TransactionalAdapter extends SqliteAdapter {
   override get supportsTransactionalDdl(): boolean {

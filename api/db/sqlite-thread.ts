@@ -1,6 +1,8 @@
 import { Worker } from 'node:worker_threads';
-import { kyselyOver } from './sqlite-driver';
+import { kyselyOver, rowsOf } from './sqlite-driver';
 import type { Db } from './tables';
+
+type Reply = { columns: string[]; tuples: unknown[][] } | { failure: string };
 
 // Inline, so that it runs the same from source and from the bundled server.
 const THREAD_SOURCE = `
@@ -10,7 +12,9 @@ const THREAD_SOURCE = `
   parentPort.on('message', ({ sql, parameters }) => {
     try {
       const statement = connection.prepare(sql);
-      parentPort.postMessage({ rows: statement.reader ? statement.all(parameters) : (statement.run(parameters), []) });
+      const columns = statement.reader ? statement.raw().columns().map(({ name }) => name) : [];
+      const tuples = statement.reader ? statement.all(parameters) : (statement.run(parameters), []);
+      parentPort.postMessage({ columns, tuples });
     } catch (error) {
       parentPort.postMessage({ failure: error.message });
     }
@@ -23,7 +27,7 @@ const resourceLimits = { maxYoungGenerationSizeMb: 3 };
 /** A connection on its own thread, started on first use, so that its work holds up no sale. */
 export function connectionOnThread(file: string, options: { readonly: boolean; pragmas: string[] }): Db {
   let worker: Worker | undefined;
-  let answer: ((reply: { rows?: unknown[]; failure?: string }) => void) | undefined;
+  let answer: ((reply: Reply) => void) | undefined;
 
   function start(): Worker {
     const driver = require.resolve('better-sqlite3');
@@ -39,7 +43,10 @@ export function connectionOnThread(file: string, options: { readonly: boolean; p
   return kyselyOver(
     (sql, parameters) =>
       new Promise((resolve, reject) => {
-        answer = ({ rows, failure }) => (rows ? resolve({ rows }) : reject(new Error(failure)));
+        answer = (reply) =>
+          'failure' in reply
+            ? reject(new Error(reply.failure))
+            : resolve({ rows: rowsOf(reply.columns, reply.tuples) });
         (worker ??= start()).postMessage({ sql, parameters });
       }),
     () => worker?.terminate(),

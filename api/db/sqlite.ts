@@ -2,7 +2,7 @@ import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import type { Engine } from './engine';
 import { backgroundCheckpoints } from './sqlite-checkpoints';
-import { kyselyOver, type RunSql } from './sqlite-driver';
+import { kyselyOver, rowsOf, type RunSql } from './sqlite-driver';
 import { connectionOnThread } from './sqlite-thread';
 import type { Db } from './tables';
 
@@ -23,14 +23,24 @@ const WRITER_PRAGMAS = [...PRAGMAS, 'wal_autocheckpoint = 0', `journal_size_limi
 const READER = { readonly: true, pragmas: ['cache_size = -4000'] };
 
 function cachingRunner(connection: Sqlite.Database, onCommit: () => void): RunSql {
-  const statements = new Map<string, Sqlite.Statement>();
+  const statements = new Map<string, { statement: Sqlite.Statement; columns?: string[] }>();
   return async (text, parameters) => {
-    let statement = statements.get(text);
-    if (!statement) {
+    let prepared = statements.get(text);
+    if (!prepared) {
       if (statements.size >= CACHED_STATEMENTS) statements.clear();
-      statements.set(text, (statement = connection.prepare(text)));
+      const statement = connection.prepare(text);
+      const columns = statement.reader
+        ? statement
+            .raw()
+            .columns()
+            .map(({ name }) => name)
+        : undefined;
+      statements.set(text, (prepared = { statement, columns }));
     }
-    if (statement.reader) return { rows: statement.all(parameters) };
+    const { statement, columns } = prepared;
+    if (columns) return { rows: rowsOf(columns, statement.all(parameters) as unknown[][]) };
+    // A migration can change what `select *` gives.
+    if (/^\s*(alter|drop)\b/i.test(text)) statements.clear();
     const { changes } = statement.run(parameters);
     if (text === 'commit') onCommit();
     return { rows: [], numAffectedRows: BigInt(changes) };
