@@ -26,6 +26,8 @@ async function lookUp(db: Db, scan: string, state: ProductRecord['state']): Prom
 export async function findProducts(db: Db, query: QueryOf<typeof productsApi.list>): Promise<Page<Found>> {
   const state = query.archived ? 'archived' : 'active';
   let products = db.selectFrom('products').selectAll().where('state', '=', state);
+  // Few are archived, so finding them all and sorting them beats looking up every product in name order.
+  if (query.archived) products = products.where('id', 'in', products.clearSelect().select('id'));
   if (query.q) products = products.where(holdsWords('searchText', query.q));
   if (query.categoryId) products = products.where('categoryId', '=', query.categoryId);
   if (!query.barcode) return fetchPage(products, query, ['searchText', 'id']);

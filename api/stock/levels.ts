@@ -48,6 +48,9 @@ export async function listLevels(
     ? levels.where('products.id', '=', (await requireProduct(db, productId)).id)
     : levels.where('state', '=', 'active');
   if (status) levels = levels.where(HAS_STATUS[status]);
+  // Few are low, so finding them all and sorting them beats looking up every product in name order.
+  if (status && status !== 'normal')
+    levels = levels.where('products.id', 'in', levels.clearSelect().select('products.id'));
   return mapPage(await fetchPage(levels, query, BY_NAME), (row) => presentLevel(storeId, row));
 }
 
