@@ -1,22 +1,11 @@
 import { existsSync, mkdirSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
-import Sqlite from 'better-sqlite3';
 import { takeLock } from '@/api/db/lock';
 import { copyDatabase } from './copy';
 import { backupName, listBackups, makeRoom, removeUnfinished, surplus } from './folder';
 
 export function lockBackups(file: string): () => void {
   return takeLock(`${file}.backup-lock`, 'a backup or a restore is under way, so try again in a moment');
-}
-
-/** The log grows while a snapshot is read. Left to the server, folding it back in would hold up a sale. */
-function checkpoint(file: string): void {
-  const connection = new Sqlite(file);
-  try {
-    connection.pragma('wal_checkpoint(passive)');
-  } finally {
-    connection.close();
-  }
 }
 
 const sizeOf = (file: string): number => statSync(file, { throwIfNoEntry: false })?.size ?? 0;
@@ -30,7 +19,7 @@ export async function backUp(file: string, folder: string, beforeUpgrade: boolea
     removeUnfinished(folder);
     makeRoom(folder, sizeWithLog(file), listBackups(folder));
     const target = path.join(folder, backupName(Date.now(), beforeUpgrade));
-    await copyDatabase(file, target, 'quick_check', () => checkpoint(file));
+    await copyDatabase(file, target, 'quick_check');
     // After a clock is set back, the new copy can look like the oldest.
     for (const old of surplus(listBackups(folder))) if (old.file !== target) rmSync(old.file);
     return target;
@@ -45,7 +34,7 @@ export async function backUpAs(file: string, target: string): Promise<string> {
   const release = lockBackups(file);
   try {
     makeRoom(path.dirname(target), sizeWithLog(file), []);
-    await copyDatabase(file, target, 'quick_check', () => checkpoint(file));
+    await copyDatabase(file, target, 'quick_check');
     return target;
   } finally {
     release();

@@ -60,13 +60,11 @@ export async function copyDatabase(
   source: string,
   target: string,
   check: 'quick_check' | 'integrity_check',
-  afterReading?: () => void,
 ): Promise<void> {
   const unfinished = target + UNFINISHED;
   removeDatabase(unfinished);
   try {
     await copyPages(source, unfinished);
-    afterReading?.();
     verify(unfinished, check);
     renameSync(unfinished, target);
     syncFolder(path.dirname(target));
