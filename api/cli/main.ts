@@ -1,5 +1,6 @@
 import { version } from '@/package.json';
 import { causeOf } from './failure';
+import { keepHeapSmall } from './memory';
 import { readInvocation, type Settings } from './settings';
 import { USAGE } from './usage';
 
@@ -41,6 +42,8 @@ async function main(): Promise<void> {
 process.umask(0o077);
 // A log on a full disk, or a closed terminal, must not end the server.
 for (const stream of [process.stdout, process.stderr]) stream.on('error', () => undefined);
+
+keepHeapSmall();
 
 void main()
   .catch((error) => {

@@ -18,7 +18,7 @@ import { draftOf, explainRowFault, identityOf, type Draft } from './row';
 import { describeColumns, readProductTable, type ProductTable } from './table';
 
 /** Writes take turns, so a sale waits for at most one batch. */
-const BATCH_ROWS = 240;
+const BATCH_ROWS = 160;
 /** A request takes several turns of the event loop. Without a pause it would wait a batch for each. */
 const REST_MS = 2;
 const MOST_ERRORS_LISTED = 10_000;
