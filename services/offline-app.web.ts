@@ -5,7 +5,7 @@ const QUIET_MS = 30_000;
 const CHECK_EVERY_MS = 2000;
 const LOOK_FOR_UPDATE_EVERY_MS = 15 * 60_000;
 
-/** Over plain HTTP there is no service worker, but the browser's cache still lets an open app reach every screen. */
+/** Over plain HTTP there is no service worker, but the browser's cache still gives an open app the files it loads late. */
 async function warmBrowserCache(): Promise<void> {
   const files: string[] = await (await fetch('/app-files.json')).json();
   for (const file of files) await (await fetch(file, { priority: 'low' })).blob();

@@ -25,7 +25,7 @@ export function NotFoundScreen(): ReactElement {
 /** A route that exports this as `ErrorBoundary` shows it when its screen throws. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   const t = useStrings(kitStrings);
-  // A screen whose code could not be fetched fails again until a reload, and that must not stop the selling.
+  // The screen may well fail again, and that must not stop the selling.
   const backToSale = (): void => {
     router.replace('/sale');
     void retry();

@@ -32,6 +32,8 @@ test('Acceptance 10: two sales made offline, with a reload between them, are eac
   await untilInstalled(page);
   await untilCopySaved(page, MILK);
 
+  // The browser's own switch can let a request through during a reload.
+  shop.goDown();
   await context.setOffline(true);
   await sellMilk(page);
   await expect(banner(page)).toContainText('Offline – 1 item waiting');
@@ -40,6 +42,7 @@ test('Acceptance 10: two sales made offline, with a reload between them, are eac
   await expect(banner(page)).toContainText('Offline – 2 items waiting');
   expect(await shop.admin.get('/sales')).toEqual([]);
 
+  shop.comeBack();
   await context.setOffline(false);
   await untilSent(page);
   expect(await shop.admin.get('/sales')).toHaveLength(2);
