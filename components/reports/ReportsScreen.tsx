@@ -5,7 +5,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Card } from '@/components/ui/Card';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { FigureCard } from '@/components/ui/FigureCard';
-import { Row } from '@/components/ui/Flex';
+import { Column, Row } from '@/components/ui/Flex';
 import { Grid } from '@/components/ui/Grid';
 import { Hero } from '@/components/ui/Hero';
 import { IconButton } from '@/components/ui/IconButton';
@@ -86,6 +86,7 @@ export function ReportsScreen(): ReactElement {
   const format = useFormat();
   const words = useMemo(() => reportWordingOf(format), [format]);
   const { own, common } = words;
+  const { phone } = useLayout();
   const params = useLocalSearchParams();
   const period = usePeriodInAddress('week');
   const stores = useReplica((replica) => replica.settings?.stores) ?? [];
@@ -108,6 +109,12 @@ export function ReportsScreen(): ReactElement {
   const store = stores.length === 1 ? stores[0] : stores.find((one) => one.id === storeId);
   const place = store?.name ?? common('allStores');
   const days = [...new Set(name === 'stockValue' ? [to] : [from, to])];
+  const reportChoice = {
+    label: own('report'),
+    options: REPORT_KEYS.map((value) => ({ value, label: own(`name.${value}`) })),
+    value: name,
+    onChange: (report: ReportKey) => router.setParams({ report }),
+  };
   const saveCsv = () =>
     exportCsv([title, ...days, place].join(' '), async () => {
       // With every row already here, the file matches the screen and needs no network.
@@ -140,19 +147,17 @@ export function ReportsScreen(): ReactElement {
       }
       onRefresh={refresh}
     >
-      <ChipRow
-        wrap
-        label={own('report')}
-        options={REPORT_KEYS.map((value) => ({ value, label: own(`name.${value}`) }))}
-        value={name}
-        onChange={(report) => router.setParams({ report })}
-      />
-      <PeriodChips {...period} />
-      {stores.length > 1 && (
-        <Row>
+      <Row wrap align="flex-start">
+        {phone ? (
+          <Select chip icon="pie-chart-outline" {...reportChoice} />
+        ) : (
+          <Column grow>
+            <ChipRow wrap {...reportChoice} />
+          </Column>
+        )}
+        {stores.length > 1 && (
           <Select
             chip
-            icon="storefront-outline"
             label={common('store')}
             options={[
               { value: ALL, label: common('allStores') },
@@ -161,8 +166,9 @@ export function ReportsScreen(): ReactElement {
             value={storeId ?? ALL}
             onChange={(value) => router.setParams({ storeId: value === ALL ? undefined : value })}
           />
-        </Row>
-      )}
+        )}
+      </Row>
+      <PeriodChips {...period} />
       {staleSince !== undefined && <StaleMarker since={staleSince} onRetry={refresh} />}
       {data && view ? (
         <Findings name={name} report={data} view={view} period={period.value} words={words} />
