@@ -13,7 +13,7 @@ export const scanStrings = strings({
     denied: 'Camera access off',
     deniedHint: 'A scanner or a typed code still works.',
     unseen: 'Camera access off',
-    unseenHint: 'No camera is connected or allowed. A scanner still works.',
+    unseenHint: 'None is connected or allowed. A scanner still works.',
     insecure: 'The camera needs HTTPS',
     insecureHint: 'Browsers keep it off over plain HTTP. A scanner or a typed code still works.',
     absent: 'No camera found',
@@ -26,7 +26,7 @@ export const scanStrings = strings({
       'Press the icon to the left of the address at the top of the browser, and set Camera to Allow. If it is still off, allow the browser to use the camera in the system’s privacy settings.',
   },
   tr: {
-    field: 'Okutun, kod yazın veya arayın',
+    field: 'Okutun, yazın veya arayın',
     camera: 'Kameralı okuyucu',
     showCamera: 'Kamerayı göster',
     hideCamera: 'Kamerayı gizle',

@@ -6,6 +6,8 @@ export const radius = { small: 10, control: 14, card: 18, dialog: 24, panel: 32,
 /** The smallest side of anything that can be tapped. */
 export const TARGET = 44;
 
+export const SIDEBAR_WIDTH = 216;
+
 export const breakpoint = { phone: 360, tablet: 620, wide: 900 } as const;
 export const columnWidth = { entry: 440, form: 720, page: 1180 } as const;
 

@@ -7,10 +7,9 @@ import { Button } from '@/components/ui/Button';
 import { ChipRow } from '@/components/ui/Chip';
 import { DataTable, type TableColumn } from '@/components/ui/DataTable';
 import { FactRow } from '@/components/ui/FactRow';
-import { Column } from '@/components/ui/Flex';
 import { Empty, LoadFailure, Loading } from '@/components/ui/Placeholders';
 import { SearchBox } from '@/components/ui/SearchBox';
-import { Text } from '@/components/ui/Text';
+import { TitleCell } from '@/components/ui/TitleCell';
 import { customerSearchText } from '@/domain/customers';
 import { sumOf } from '@/domain/fixed-point';
 import { matchesWords, searchWords } from '@/domain/search';
@@ -69,18 +68,7 @@ export function CustomersScreen(): ReactElement {
     {
       key: 'name',
       title: common('name'),
-      cell: ({ name, phone }) => (
-        <Column grow gap="none">
-          <Text variant="strong" numberOfLines={2}>
-            {name}
-          </Text>
-          {phone ? (
-            <Text variant="caption" tone="muted">
-              {phone}
-            </Text>
-          ) : null}
-        </Column>
-      ),
+      cell: ({ name, phone }) => <TitleCell title={name} subtitle={phone} />,
     },
     { key: 'standing', title: t('account'), width: 145, cell: badge },
     {

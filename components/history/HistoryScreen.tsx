@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
+import { ChipStrip } from '@/components/ui/Chip';
 import { PeriodChips } from '@/components/ui/PeriodChips';
 import { Empty } from '@/components/ui/Placeholders';
 import { SearchBox } from '@/components/ui/SearchBox';
@@ -19,7 +19,6 @@ import { historyStrings } from '@/locales/history';
 import { fetchColleagues, fetchHistory } from '@/repositories/history';
 import { useCan, useStoreId } from '@/stores/account';
 import { useReplica } from '@/stores/replica';
-import { space } from '@/theme';
 import { RecordTable } from './RecordTable';
 import { usePeriodInAddress } from './usePeriodInAddress';
 
@@ -44,12 +43,7 @@ function Filters({ filter }: { filter: HistoryFilter }): ReactElement {
     onChange: (value: string) => router.setParams({ [name]: value }),
   });
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipStrip>
       <Select
         label={t('type')}
         {...choice(
@@ -78,7 +72,7 @@ function Filters({ filter }: { filter: HistoryFilter }): ReactElement {
           )}
         />
       )}
-    </ScrollView>
+    </ChipStrip>
   );
 }
 
@@ -140,5 +134,3 @@ export function HistoryScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ strip: { flexGrow: 0, flexShrink: 0 }, chips: { gap: space.sm } });

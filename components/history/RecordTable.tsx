@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { DataTable, type TableColumn } from '@/components/ui/DataTable';
-import { Column, Row } from '@/components/ui/Flex';
+import { Row } from '@/components/ui/Flex';
 import { LoadFailure, Loading } from '@/components/ui/Placeholders';
 import { StaleMarker } from '@/components/ui/StaleMarker';
-import { Text } from '@/components/ui/Text';
+import { TitleCell } from '@/components/ui/TitleCell';
 import type { HistoryItem } from '@/domain/contract/history';
 import { useFormat } from '@/hooks/useFormat';
 import type { ServerData } from '@/hooks/useServerData';
@@ -47,14 +47,7 @@ export function RecordTable({ stored, waiting, empty, showStore }: Props): React
       flex: 3,
       cell: (record) => (
         <Row grow wrap gap="xs" justify="space-between">
-          <Column gap="none" style={{ flexShrink: 1 }}>
-            <Text variant="strong" numberOfLines={2}>
-              {titleOf(record)}
-            </Text>
-            <Text variant="caption" tone="muted">
-              {who(record)}
-            </Text>
-          </Column>
+          <TitleCell title={titleOf(record)} subtitle={who(record)} />
           <RecordFlags record={record} />
         </Row>
       ),

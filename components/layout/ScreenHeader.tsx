@@ -87,7 +87,7 @@ const useStyles = makeStyles(({ color }) => ({
     borderBottomWidth: 1,
     borderColor: color.hairline,
   },
-  back: { marginHorizontal: -space.sm },
+  back: { marginLeft: -space.sm, marginRight: -space.xs },
   words: { flexShrink: 1, minHeight: TARGET, justifyContent: 'center' },
   line: { flexShrink: 1 },
   switcher: { position: 'absolute', inset: 0 },

@@ -6,10 +6,8 @@ import { Text } from '@/components/ui/Text';
 import { useStrings } from '@/hooks/useStrings';
 import { commonStrings } from '@/locales/common';
 import { kitStrings } from '@/locales/kit';
-import { makeStyles, radius, space, TARGET } from '@/theme';
+import { makeStyles, radius, SIDEBAR_WIDTH, space, TARGET } from '@/theme';
 import { SectionLink, type MenuProps } from './SectionLink';
-
-const WIDTH = 216;
 
 export function Sidebar({
   sections,
@@ -27,7 +25,7 @@ export function Sidebar({
       aria-label={t('sections')}
       style={[
         styles.sidebar,
-        { width: WIDTH + left, paddingTop: top, paddingBottom: bottom, paddingLeft: left },
+        { width: SIDEBAR_WIDTH + left, paddingTop: top, paddingBottom: bottom, paddingLeft: left },
       ]}
     >
       <View style={styles.brand}>

@@ -6,6 +6,7 @@ import { Badge } from '@/components/ui/Badge';
 import { DataTable, type TableColumn } from '@/components/ui/DataTable';
 import { Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
+import { TitleCell } from '@/components/ui/TitleCell';
 import type { VirtualListProps } from '@/components/ui/VirtualList';
 import type { TillProduct } from '@/domain/catalogue';
 import type { Milli } from '@/domain/quantity';
@@ -45,8 +46,12 @@ export function ProductTable({ levelOf, ...list }: Props): ReactElement {
     );
 
   const columns: TableColumn<TillProduct>[] = [
-    { key: 'name', title: common('product'), flex: 3, strong: true, cell: (product) => product.name },
-    { key: 'barcode', title: t('barcode'), flex: 2, cell: codesOf, tone: () => 'muted' },
+    {
+      key: 'name',
+      title: common('product'),
+      flex: 3,
+      cell: (product) => <TitleCell title={product.name} subtitle={codesOf(product)} />,
+    },
     {
       key: 'category',
       title: common('category'),

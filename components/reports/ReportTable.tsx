@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { DataTable, type TableColumn } from '@/components/ui/DataTable';
-import { Column } from '@/components/ui/Flex';
 import type { ListRowProps } from '@/components/ui/ListRow';
 import { Text, type Tone } from '@/components/ui/Text';
+import { TitleCell } from '@/components/ui/TitleCell';
 import { useFormat } from '@/hooks/useFormat';
 import { useStrings } from '@/hooks/useStrings';
 import { reportStrings } from '@/locales/reports';
@@ -28,18 +28,7 @@ export interface Table {
 }
 
 function subjectOf({ title, subtitle }: TableRow): ReactElement {
-  return (
-    <Column gap="none" grow>
-      <Text variant="strong" numberOfLines={2}>
-        {title}
-      </Text>
-      {subtitle ? (
-        <Text variant="caption" tone="muted" numberOfLines={2}>
-          {subtitle}
-        </Text>
-      ) : null}
-    </Column>
-  );
+  return <TitleCell title={title} subtitle={subtitle} />;
 }
 
 export function ReportTable({ table, rowCount }: { table: Table; rowCount: number }): ReactElement {

@@ -36,7 +36,7 @@ export const QuickKeys = memo(function QuickKeys({ onPick }: Props): ReactElemen
       <Text variant="heading" level={2}>
         {t('quickKeys')}
       </Text>
-      <Grid min={phone ? 104 : 150} maxColumns={4} gap={phone ? space.sm : space.md} keepColumns>
+      <Grid min={phone ? 104 : 136} maxColumns={4} gap={phone ? space.sm : space.md} keepColumns>
         {keys.map((product) => (
           <QuickKey key={product.id} product={product} onPick={onPick} />
         ))}

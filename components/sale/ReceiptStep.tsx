@@ -16,6 +16,7 @@ import { commonStrings } from '@/locales/common';
 import { saleStrings } from '@/locales/sale';
 import { useUser } from '@/stores/account';
 import { useCarts } from '@/stores/cart';
+import { useReplica } from '@/stores/replica';
 import { backToCart, useSelling } from '@/stores/selling';
 import { AmountPanel } from './AmountPanel';
 import { StepColumn } from './StepColumn';
@@ -98,6 +99,7 @@ function Summary({ receipt }: { receipt: Receipt }): ReactElement {
   const common = useStrings(commonStrings);
   const { money, quantity } = useFormat();
   const { lines, cartDiscount, total } = receipt;
+  const customerName = useReplica(({ customers }) => customers.get(receipt.customerId ?? '')?.name);
   return (
     <Card testID="receipt">
       <Column gap="none">
@@ -117,7 +119,13 @@ function Summary({ receipt }: { receipt: Receipt }): ReactElement {
       <Column gap="none">
         <FactRow strong label={common('total')} value={money(total)} testID="receipt-total" />
         {tenderedOf(receipt).map(({ method, amount }) => (
-          <FactRow key={method} tone="muted" label={common(`method.${method}`)} value={money(amount)} />
+          <FactRow
+            key={method}
+            tone="muted"
+            label={common(`method.${method}`)}
+            hint={method === 'credit' ? customerName : undefined}
+            value={money(amount)}
+          />
         ))}
       </Column>
     </Card>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Column } from '@/components/ui/Flex';
+import { Column, Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useStrings } from '@/hooks/useStrings';
@@ -23,15 +23,19 @@ export function CameraTroubleCard({ trouble, onRetry, onFold }: Props): ReactEle
   const styles = useStyles();
   return (
     <View style={styles.card}>
-      <Column grow gap="none" role="status">
+      <Column gap="none" role="status" style={styles.words}>
         <Text variant="label">{t(trouble)}</Text>
         <Text variant="caption" tone="muted">
           {t(`${trouble}Hint`)}
         </Text>
       </Column>
-      {(trouble === 'denied' || trouble === 'unseen') && <CameraSettingsButton onRetry={onRetry} />}
-      {trouble === 'failed' && <Button look="pale" size="small" label={common('retry')} onPress={onRetry} />}
-      {onFold && <IconButton icon="chevron-up" label={t('hideCamera')} onPress={onFold} />}
+      <Row gap="xs">
+        {(trouble === 'denied' || trouble === 'unseen') && <CameraSettingsButton onRetry={onRetry} />}
+        {trouble === 'failed' && (
+          <Button look="pale" size="small" label={common('retry')} onPress={onRetry} />
+        )}
+        {onFold && <IconButton icon="chevron-up" label={t('hideCamera')} onPress={onFold} />}
+      </Row>
     </View>
   );
 }
@@ -39,6 +43,8 @@ export function CameraTroubleCard({ trouble, onRetry, onFold }: Props): ReactEle
 const useStyles = makeStyles(({ color }) => ({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: space.xs,
     padding: space.sm,
@@ -48,4 +54,5 @@ const useStyles = makeStyles(({ color }) => ({
     borderColor: color.hairline,
     backgroundColor: color.card,
   },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
 }));

@@ -6,13 +6,13 @@ import { DataTable, type TableColumn } from '@/components/ui/DataTable';
 import { Empty, LoadFailure, Loading } from '@/components/ui/Placeholders';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { StaleMarker } from '@/components/ui/StaleMarker';
+import { TitleCell } from '@/components/ui/TitleCell';
 import type { StaffMember } from '@/domain/contract/staff';
 import type { Store } from '@/domain/contract/stores';
 import { can } from '@/domain/permissions';
 import { fold, matchesWords, searchWords } from '@/domain/search';
 import { useServerData } from '@/hooks/useServerData';
 import { useStrings } from '@/hooks/useStrings';
-import { accountStrings } from '@/locales/account';
 import { commonStrings } from '@/locales/common';
 import { kitStrings } from '@/locales/kit';
 import { staffStrings } from '@/locales/staff';
@@ -35,7 +35,6 @@ function StaffTable({ staff, stores, onOpen }: TableProps): ReactElement {
   const t = useStrings(staffStrings);
   const common = useStrings(commonStrings);
   const kit = useStrings(kitStrings);
-  const account = useStrings(accountStrings);
   const me = useUser();
 
   const nameOf = ({ id, displayName: name }: StaffMember) => (id === me.id ? t('you', { name }) : name);
@@ -49,8 +48,12 @@ function StaffTable({ staff, stores, onOpen }: TableProps): ReactElement {
     <Badge accent={STATUS_ACCENT[statusOf(member)]} label={t(`status.${statusOf(member)}`)} />
   );
   const columns: TableColumn<StaffMember>[] = [
-    { key: 'name', title: common('name'), cell: nameOf, strong: true },
-    { key: 'email', title: account('email'), cell: ({ email }) => email },
+    {
+      key: 'name',
+      title: common('name'),
+      flex: 2,
+      cell: (member) => <TitleCell title={nameOf(member)} subtitle={member.email} />,
+    },
     { key: 'role', title: t('role'), cell: roleOf, width: 90 },
     { key: 'stores', title: t('stores'), cell: storesOf },
     { key: 'status', title: t('status'), cell: badgeOf, width: 130 },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ScanButton } from '@/components/scan/ScanButton';
-import { ChipRow } from '@/components/ui/Chip';
+import { ChipRow, ChipStrip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Flex';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Select } from '@/components/ui/Select';
@@ -16,7 +16,7 @@ import { lookUpScan } from '@/services/scanner/look-up';
 import { signalScan } from '@/services/scanner/signal';
 import { useCan } from '@/stores/account';
 import { useReplica } from '@/stores/replica';
-import { space, useLayout } from '@/theme';
+import { useLayout } from '@/theme';
 import { OrderListButton } from './OrderListButton';
 import { ANY_CATEGORY, NO_CATEGORY, ORDER_NAMES, type StockFilter } from './useStockFilter';
 
@@ -95,12 +95,7 @@ export function StockFilters({ filter, onChange, tabs }: StockListProps): ReactE
     <>
       {search}
       {tabRow}
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.scroller}
-        contentContainerStyle={styles.chips}
-      >
+      <ChipStrip>
         {category}
         <Select
           chip
@@ -110,13 +105,11 @@ export function StockFilters({ filter, onChange, tabs }: StockListProps): ReactE
           onChange={(order) => onChange({ order })}
         />
         {orderList}
-      </ScrollView>
+      </ChipStrip>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: space.sm },
 });

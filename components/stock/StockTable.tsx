@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { DataTable, type TableColumn, type TableSort } from '@/components/ui/DataTable';
-import { Column } from '@/components/ui/Flex';
 import { Empty } from '@/components/ui/Placeholders';
-import { Text } from '@/components/ui/Text';
+import { TitleCell } from '@/components/ui/TitleCell';
 import type { TillProduct } from '@/domain/catalogue';
 import { stockStatus } from '@/domain/stock';
 import { useFormat } from '@/hooks/useFormat';
@@ -75,14 +74,11 @@ export function StockTable(props: StockListProps): ReactElement {
       flex: 3,
       sortable: true,
       cell: (product) => (
-        <Column gap="none" grow>
-          <Text variant="strong" numberOfLines={2}>
-            {product.name}
-          </Text>
-          <Text variant="caption" tone={waiting(product) ? 'amber' : 'muted'} numberOfLines={1}>
-            {waiting(product) || product.barcodes[0]}
-          </Text>
-        </Column>
+        <TitleCell
+          title={product.name}
+          subtitle={waiting(product) || product.barcodes[0]}
+          subtitleTone={waiting(product) ? 'amber' : 'muted'}
+        />
       ),
     },
     {

@@ -1,8 +1,7 @@
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
-import { Chip } from '@/components/ui/Chip';
-import { Row } from '@/components/ui/Flex';
+import { Chip, ChipStrip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
 import { LoadFailure, Loading } from '@/components/ui/Placeholders';
 import { Select } from '@/components/ui/Select';
@@ -73,7 +72,7 @@ export function SummaryScreen(): ReactElement {
       {staleSince ? <StaleMarker since={staleSince} onRetry={refresh} /> : null}
       {waiting > 0 && <Notice kind="warning" message={t('waiting', { count: waiting })} />}
       {(!wide || stores.length > 1 || mayClose) && (
-        <Row wrap>
+        <ChipStrip>
           {stores.length > 1 && (
             <Select
               chip
@@ -94,7 +93,7 @@ export function SummaryScreen(): ReactElement {
             />
           )}
           {!wide && exports}
-        </Row>
+        </ChipStrip>
       )}
       {data?.ownOnly && <Notice message={t('ownOnly')} />}
       {eveningBefore && (

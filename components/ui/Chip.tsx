@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { makeStyles, radius, space, TARGET, useTheme } from '@/theme';
 import type { ChoiceProps } from './choice';
@@ -88,16 +88,21 @@ export function ChipRow<Value>({
       ))}
     </View>
   );
-  if (wrap) return group;
+  return wrap ? group : <ChipStrip>{group}</ChipStrip>;
+}
+
+/** One line of chips, which scrolls sideways when they do not fit. */
+export function ChipStrip({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
-      contentContainerStyle={styles.grow}
+      contentContainerStyle={[styles.row, styles.grow]}
     >
-      {group}
+      {children}
     </ScrollView>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastManager, { Toast } from 'toastify-react-native';
-import { makeStyles, radius, space, TARGET, useTheme } from '@/theme';
+import { makeStyles, radius, SIDEBAR_WIDTH, space, TARGET, useLayout, useTheme } from '@/theme';
 import { Icon } from './Icon';
 import { MESSAGE_KINDS, type MessageAction, type MessageKind } from './Notice';
 import { Text } from './Text';
@@ -66,8 +66,10 @@ const config = { default: ({ props }: { props: Message }) => <ToastCard {...prop
 
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
+  // It lies over the header, but leaves the back arrow free.
+  const left = (useLayout().wide ? SIDEBAR_WIDTH : 0) + space.lg + TARGET;
   return (
-    <TopLayer>
+    <TopLayer left={left}>
       <ToastManager
         config={config}
         useModal={false}

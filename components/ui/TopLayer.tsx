@@ -1,9 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { space } from '@/theme';
 
-/** A centred column over the screen that lets touches through. */
-export function TopLayer({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.layer}>{children}</View>;
+/** A column over the screen that lets touches through, centred in what lies to the right of `left`. */
+export function TopLayer({ left, children }: { left: number; children: ReactNode }): ReactElement {
+  return (
+    <View style={[styles.layer, { left }]}>
+      <View style={styles.column}>{children}</View>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -11,9 +16,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     bottom: 0,
-    alignSelf: 'center',
-    width: '90%',
-    maxWidth: 480,
+    right: space.sm,
+    alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  column: { flex: 1, width: '100%', maxWidth: 480, pointerEvents: 'box-none' },
 });

@@ -1,15 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { createPortal } from 'react-dom';
+import { space } from '@/theme';
 
 /** Dialogs are drawn outside the app's root element, so what must cover them is too. */
-export function TopLayer({ children }: { children: ReactNode }): ReactElement {
+export function TopLayer({ left, children }: { left: number; children: ReactNode }): ReactElement {
   return createPortal(
     <div
       style={{
         position: 'fixed',
-        inset: '0 0 auto',
+        inset: `0 ${space.sm}px auto ${left}px`,
         margin: 'auto',
-        width: 'min(90%, 480px)',
+        maxWidth: 480,
         zIndex: 10_000,
       }}
     >
