@@ -29,7 +29,7 @@ test("times are in the business's zone, and a day never shifts", () => {
   expect(en.dateTime('2026-03-10T20:59:59Z')).toBe('10 Mar 2026 23:59');
   expect(en.dateTime('2026-03-10T21:00:00Z')).toBe('11 Mar 2026 00:00');
   expect(createFormat({ ...tr, timeZone: 'Pacific/Honolulu' }).day('2026-02-01', 'long')).toBe(
-    'Pazar, 1 Şubat 2026',
+    '1 Şubat 2026 Pazar',
   );
 });
 
