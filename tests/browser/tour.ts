@@ -137,7 +137,7 @@ export const TOUR = {
     '/reports': async ({ page, words, look }) => {
       for (const key of REPORT_KEYS) {
         const name = words(reportStrings, `name.${key}`);
-        await page.getByRole('radio', { name }).click();
+        await page.goto(`/reports?report=${key}`);
         await look(key, page.getByRole('heading', { name }));
       }
     },
