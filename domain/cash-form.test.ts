@@ -18,6 +18,6 @@ it('makes a safe move cash from the drawer, with no category typed', () => {
 });
 
 it('reports a missing amount and the reserved category together', () => {
-  const { error } = cashEntryForm.safeParse({ ...typed, amount: undefined, category: ` ${SAFE_CATEGORY} ` });
+  const { error } = cashEntryForm.safeParse({ ...typed, amount: undefined, category: ' Safe ' });
   expect(error.issues.map((issue) => issue.path[0]).sort()).toEqual(['amount', 'category']);
 });

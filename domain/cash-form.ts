@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { cashEntryInput, type CashEntryInput } from './contract/cash';
 import { SAFE_CATEGORY } from './drawer';
 import { ENTRY_TYPES, isSafeMove, SAFE_MOVES } from './records';
+import { categoryKey } from './search';
 
 const { amount, method, note, category } = cashEntryInput.shape;
 const shared = z.object({ amount: amount.out, method, note, inDrawer: z.boolean() });
@@ -10,7 +11,7 @@ const shared = z.object({ amount: amount.out, method, note, inDrawer: z.boolean(
 export const cashEntryForm = z.discriminatedUnion('kind', [
   shared.extend({
     kind: z.enum(ENTRY_TYPES),
-    category: category.refine((text) => text !== SAFE_CATEGORY, 'category_reserved'),
+    category: category.refine((text) => categoryKey(text) !== SAFE_CATEGORY, 'category_reserved'),
   }),
   shared.extend({ kind: z.enum(SAFE_MOVES), category: z.string() }),
 ]);

@@ -14,6 +14,9 @@ export function searchWords(query: string): string[] {
   return fold(query).split(/\s+/).filter(Boolean);
 }
 
+/** Names that differ only in case, accents or spacing are one category. */
+export const categoryKey = (name: string): string => searchWords(name).join(' ');
+
 /** Words match in any order. `folded` has been through `fold`. */
 export function matchesWords(folded: string, words: readonly string[]): boolean {
   for (const word of words) if (!folded.includes(word)) return false;

@@ -5,12 +5,9 @@ import { newId } from '@/api/db/ids';
 import { insertRows, statement } from '@/api/db/statement';
 import type { Db, Tables } from '@/api/db/tables';
 import { conflict, notFound } from '@/domain/refusal';
-import { searchWords } from '@/domain/search';
+import { categoryKey } from '@/domain/search';
 
 type CategoryRecord = Tables['categories'];
-
-/** Names that differ only in case, accents or spacing are one category. */
-export const categoryKey = (name: string): string => searchWords(name).join(' ');
 
 const selectByKey = statement((db, key: string) =>
   db.selectFrom('categories').selectAll().where('nameKey', '=', key),

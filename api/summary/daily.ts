@@ -3,22 +3,17 @@ import { loadBusiness } from '@/api/business/business';
 import type { Db, Tables } from '@/api/db/tables';
 import type { DailySummary } from '@/domain/contract/summary';
 import { dayOf, hoursOfDay, shiftDay, spanOfDays, weekBefore, type Day, type Instant } from '@/domain/day';
-import { sum, sumOf } from '@/domain/fixed-point';
+import { sum } from '@/domain/fixed-point';
 import type { Minor } from '@/domain/money';
 import { METHODS, paidBy, type Method } from '@/domain/payments';
 import { can } from '@/domain/permissions';
-import { kindOfEntry, type EntryKind } from '@/domain/records';
 import { averageBasketOf } from '@/domain/summary/basket';
+import { entryFigures } from './entries';
 import { goodsFigures } from './goods';
 import { tallyOf } from './parts';
 import { drawerFigures } from './sessions';
-import { dayScope, entriesIn, paymentsIn, summed, type Scope } from './sources';
+import { dayScope, paymentsIn, summed, type Scope } from './sources';
 import { addUp, netSalesOf, takingsOf } from './takings';
-
-type EntryFigures = Pick<
-  DailySummary,
-  'income' | 'incomeByCategory' | 'expenses' | 'expensesByCategory' | 'toSafe' | 'fromSafe'
->;
 
 async function byMethod(
   db: Db,
@@ -30,25 +25,6 @@ async function byMethod(
     .groupBy('method')
     .execute();
   return Object.fromEntries(METHODS.map((method) => [method, paidBy(method, rows)])) as Record<Method, Minor>;
-}
-
-async function entryFigures(db: Db, scope: Scope): Promise<EntryFigures> {
-  const rows = await entriesIn(db, scope)
-    .select(['type', 'category', summed('amount').as('total')])
-    .groupBy(['type', 'category'])
-    .orderBy('total', 'desc')
-    .orderBy('category')
-    .execute();
-  const ofKind = (kind: EntryKind) => rows.filter((row) => kindOfEntry(row) === kind);
-  const totalOf = (kind: EntryKind): Minor => sumOf(ofKind(kind), (row) => row.total);
-  return {
-    income: totalOf('income'),
-    incomeByCategory: ofKind('income'),
-    expenses: totalOf('expense'),
-    expensesByCategory: ofKind('expense'),
-    toSafe: totalOf('toSafe'),
-    fromSafe: totalOf('fromSafe'),
-  };
 }
 
 /** A morning beside a whole day would always look like a fall, so today is compared only as far as it has got. */

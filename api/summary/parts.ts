@@ -35,7 +35,10 @@ export const PART_COLUMNS = [
   'note',
 ] as const;
 
-export type Filters = Pick<FigureQuery, 'figure' | 'method' | 'category' | 'productId' | 'vatRate'>;
+export type Filters = Pick<FigureQuery, 'figure' | 'method' | 'productId' | 'vatRate'> & {
+  /** The spellings of one category. */
+  categories?: string[];
+};
 type Parts = SelectQueryBuilder<Tables, never, Part>;
 /** A column's name, or an expression. */
 type Column = string | Expression<unknown>;
@@ -100,7 +103,7 @@ const ENTRY = {
 function selectParts(
   db: Db,
   scope: Scope,
-  { figure, method, category, productId, vatRate }: Filters,
+  { figure, method, categories, productId, vatRate }: Filters,
 ): Parts[] {
   const byPayment = method !== undefined || scope.sessionIds !== undefined;
   const payments = (kind: Tables['payments']['kind']) =>
@@ -114,7 +117,7 @@ function selectParts(
       entries
         .where('type', '=', type)
         .where('category', safe ? '=' : '<>', SAFE_CATEGORY)
-        .$if(category !== undefined, (query) => query.where('category', '=', category!)),
+        .$if(categories !== undefined, (query) => query.where('category', 'in', categories!)),
       ENTRY,
     );
 

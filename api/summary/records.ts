@@ -7,7 +7,8 @@ import type { Page } from '@/domain/contract/endpoint';
 import { FIGURE_OF_FLOW, type Figure, type FigureQuery, type FigureRecord } from '@/domain/contract/summary';
 import { hoursOfDay } from '@/domain/day';
 import { forbidden, notFound, Refusal } from '@/domain/refusal';
-import { PART_COLUMNS, partsOf, tallyOf, type Part } from './parts';
+import { spellingsIn } from './entries';
+import { PART_COLUMNS, partsOf, tallyOf, type Filters, type Part } from './parts';
 import { isSessionOf, sessionsOpenedIn } from './sessions';
 import { dayScope, summed, type Scope } from './sources';
 
@@ -67,9 +68,9 @@ async function presentRecords(db: Db, parts: Part[]): Promise<FigureRecord[]> {
 }
 
 /** A drawer holds everybody's cash. A cashier gets the rest as one amount, so that their list still adds up. */
-async function othersShare(db: Db, scope: Scope, query: FigureQuery): Promise<FigureRecord[]> {
-  const whole = await tallyOf(db, { ...scope, ownerId: undefined }, query);
-  const own = await tallyOf(db, scope, query);
+async function othersShare(db: Db, scope: Scope, filters: Filters): Promise<FigureRecord[]> {
+  const whole = await tallyOf(db, { ...scope, ownerId: undefined }, filters);
+  const own = await tallyOf(db, scope, filters);
   if (whole.count === own.count) return [];
   const blank = {
     saleId: null,
@@ -97,12 +98,16 @@ export async function listFigureRecords(
   query: FigureQuery & PageRequest,
 ): Promise<Page<FigureRecord>> {
   const scope = await scopeOf(db, actor, query);
+  const filters = {
+    ...query,
+    categories: query.category ? await spellingsIn(db, scope, query.category) : undefined,
+  };
   const records = db
-    .selectFrom(partsOf(db, scope, query).as('parts'))
+    .selectFrom(partsOf(db, scope, filters).as('parts'))
     .select([...PART_COLUMNS, summed('amount').as('amount')])
     .groupBy([...PART_COLUMNS]);
   const { data, nextCursor } = await fetchPage(records, query, ['at', 'id'], 'desc');
   const sharesDrawer = scope.ownerId && scope.sessionIds;
-  const others = sharesDrawer && nextCursor === null ? await othersShare(db, scope, query) : [];
+  const others = sharesDrawer && nextCursor === null ? await othersShare(db, scope, filters) : [];
   return { data: [...(await presentRecords(db, data)), ...others], nextCursor };
 }

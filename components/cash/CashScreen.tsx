@@ -8,6 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { PeriodChips } from '@/components/ui/PeriodChips';
 import { Empty } from '@/components/ui/Placeholders';
 import { BLANK_RECORD, entryAsRecord, type EntryKind } from '@/domain/records';
+import { categoryKey } from '@/domain/search';
 import { useServerList } from '@/hooks/useServerData';
 import { useStrings } from '@/hooks/useStrings';
 import { useWaitingRecords } from '@/hooks/useWaitingRecords';
@@ -46,7 +47,8 @@ export function CashScreen(): ReactElement {
   const mayAdd = useCan('manageCash') || register?.openedBy === user.id;
   const categoriesFor = (kind: EntryKind): string[] => {
     const used = [...waiting, ...(records ?? [])].filter((record) => record.kind === kind);
-    return [...new Set(used.flatMap((record) => record.category ?? []))].slice(0, CATEGORIES_OFFERED);
+    const names = used.flatMap((record) => record.category ?? []);
+    return [...new Map(names.map((name) => [categoryKey(name), name])).values()].slice(0, CATEGORIES_OFFERED);
   };
 
   return (
