@@ -21,6 +21,14 @@ describe('customers', () => {
     expect(JSON.parse(update.changes)).toEqual([{ field: 'creditLimit', from: 5000, to: null }]);
   });
 
+  it('keeps a correction made before a create is sent again', async () => {
+    const shop = await openShop();
+    const clientRef = randomUUID();
+    const { id } = await shop.addCustomer({ clientRef, creditLimit: '5000.00' });
+    await shop.addCustomer({ clientRef, creditLimit: '500.00' });
+    expect(await shop.admin.get('/customers')).toMatchObject([{ id, creditLimit: '500.00' }]);
+  });
+
   it('finds them by folded name, phone digits or tax number', async () => {
     const shop = await openShop();
     await shop.addCustomer({ name: 'IŞIK Büfe', phone: '555 01 00', taxNo: '9876' });

@@ -64,7 +64,8 @@ export const customerRoutes = [
           kind: 'customer',
           storeId: null,
           create: (id) => createCustomer(tx, id, actor.id, body),
-          load: (id) => requireCustomer(tx.db, id),
+          // The first reply was lost, and the form may have been corrected since.
+          load: (id) => updateCustomer(tx, id, actor.id, body),
         }),
       )
       .then(presentFor(actor)),

@@ -84,6 +84,16 @@ describe('saving', () => {
     });
   });
 
+  test('a create sent again with its opening stock corrected keeps the correction and the sales since', async () => {
+    const shop = await testShop();
+    const clientRef = randomUUID();
+    const product = await shop.addProduct({ stock: '100', clientRef });
+    await shop.sell(await shop.openRegister(), [[product, '3']]);
+    await shop.addProduct({ stock: '10', clientRef });
+    await shop.addProduct({ stock: '10', clientRef });
+    expect(await shop.admin.get(`/products/${product.id}`)).toMatchObject({ levels: [{ quantity: '7' }] });
+  });
+
   test('the unit cannot become piece while a store holds a fraction', async () => {
     const shop = await testShop();
     const cheese = await shop.addProduct({ unit: 'kg', stock: '2.500' });

@@ -1,12 +1,11 @@
 import { requireStore } from '@/api/auth/actor';
 import { mapPage } from '@/api/db/paging';
 import { route } from '@/api/http/route';
-import { moveStock } from '@/api/stock/move';
 import { once } from '@/api/sync/once';
 import { productsApi } from '@/domain/contract/products';
-import { requireFitsUnit } from '@/domain/quantity';
 import { takeInternalCode } from './barcodes';
 import { findProducts, levelsOf } from './find';
+import { setOpeningStock } from './opening-stock';
 import { presentProduct, requireProduct } from './record';
 import { removeProduct, restoreProduct } from './retire';
 import { createProduct, updateProduct } from './save';
@@ -31,27 +30,18 @@ export const productRoutes = [
   route(productsApi.create, async ({ database, actor, body }) => {
     const { clientRef, openingStock = [], takeOverFrom, ...fields } = body;
     for (const { storeId } of openingStock) requireStore(actor, storeId);
-    const row = await database.write((tx) =>
-      once(tx, actor, {
+    return database.write(async (tx) => {
+      const product = await once(tx, actor, {
         clientRef,
         kind: 'product',
         storeId: null,
+        create: (id) => createProduct(tx, actor.id, id, fields, takeOverFrom),
         // The first reply was lost, and the form may have been corrected since.
         load: (id) => updateProduct(tx, actor.id, id, fields, takeOverFrom),
-        async create(id) {
-          const product = await createProduct(tx, actor.id, id, fields, takeOverFrom);
-          for (const { storeId, quantity } of openingStock) {
-            requireFitsUnit(quantity, product);
-            if (quantity === 0) continue;
-            await moveStock(tx, { storeId, userId: actor.id, refId: null }, [
-              { productId: id, delta: quantity, reason: 'receipt', origin: 'opening', at: tx.now },
-            ]);
-          }
-          return product;
-        },
-      }),
-    );
-    return presentProduct(row, actor);
+      });
+      await setOpeningStock(tx, actor.id, product, openingStock);
+      return presentProduct(product, actor);
+    });
   }),
 
   route(productsApi.update, ({ database, actor, params, body: { takeOverFrom, ...changes } }) =>
