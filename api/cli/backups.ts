@@ -1,7 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { constants, setPriority } from 'node:os';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
 import { backUp, backUpAs } from '@/api/backups/back-up';
@@ -10,6 +9,7 @@ import { scheduleBackups } from '@/api/backups/schedule';
 import type { Database } from '@/api/db/database';
 import { claimDataFile } from './data';
 import { attempt, causeOf } from './failure';
+import { lowerPriority } from './priority';
 import type { Settings } from './settings';
 
 function embeddedFile({ location }: Settings): string {
@@ -43,7 +43,7 @@ async function backUpInChild(file: string, folder: string, signal: AbortSignal):
     windowsHide: true,
   });
   const ended = Promise.all([once(child, 'close'), text(child.stderr)]);
-  if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
+  if (child.pid) lowerPriority(child.pid);
   const [[code], complaint] = await ended;
   if (code !== 0) throw new Error(complaint.trim() || 'It was interrupted.');
 }
