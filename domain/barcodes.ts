@@ -1,7 +1,7 @@
 import type { Milli } from './quantity';
 
 export const DEFAULT_SCALE_PREFIXES = ['27', '28'];
-export const INTERNAL_PREFIX = '29';
+const INTERNAL_PREFIX = '29';
 
 export function checkDigit(digits: string): number {
   let total = 0;

@@ -48,7 +48,7 @@ export function shareReturned(figure: Minor, line: RefundableLine, quantity: Mil
   return upTo(line.returnedQuantity + quantity) - upTo(line.returnedQuantity);
 }
 
-export function requireReturnable(line: RefundableLine, quantity: Milli): void {
+function requireReturnable(line: RefundableLine, quantity: Milli): void {
   const name = line.nameSnapshot;
   requireFitsUnit(quantity, { name, unit: line.unit });
   if (quantity > quantityLeft(line)) {

@@ -4,7 +4,7 @@ import { ONE, type Milli } from './quantity';
 /** Whole weeks, so that every weekday weighs the same. */
 export const RATE_DAYS = 28;
 /** How long an order should last before the product is critical again. */
-export const COVER_DAYS = 14;
+const COVER_DAYS = 14;
 
 /** What was sold, less what came back, over the last `days`. */
 export interface SalesRate {

@@ -9,7 +9,7 @@ import { findByPassword } from './passwords';
 import { grantRefreshToken, revokeSignIn, rotateRefreshToken, type Grant } from './refresh-tokens';
 import { createBusiness, isFromThisMachine, pendingSetupCode, requireMaySetUp } from './setup';
 
-export async function credentialsFor({ database, tokens }: Services, grant: Grant): Promise<Credentials> {
+async function credentialsFor({ database, tokens }: Services, grant: Grant): Promise<Credentials> {
   return {
     accessToken: await tokens.issue(grant.userId),
     refreshToken: grant.refreshToken,

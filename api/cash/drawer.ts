@@ -1,5 +1,5 @@
+import { reversedIn } from '@/api/db/lookups';
 import type { Db, Tables } from '@/api/db/tables';
-import { reversedIn } from '@/api/history/lookups';
 import { findOpenSession } from '@/api/registers/placement';
 import type { ReversalInput } from '@/domain/contract/cash';
 import { conflict } from '@/domain/refusal';

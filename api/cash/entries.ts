@@ -1,8 +1,8 @@
 import { makerOf, requirePermission, requireStore, type Actor } from '@/api/auth/actor';
 import type { Tx } from '@/api/db/database';
+import { namesIn, reversedIn } from '@/api/db/lookups';
 import { insertRows } from '@/api/db/statement';
 import type { Db, Tables } from '@/api/db/tables';
-import { namesIn, reversedIn } from '@/api/history/lookups';
 import { newestInScope, scopeOf } from '@/api/history/scope';
 import { findOpenSession, placeRecord, requireOpening, type Placement } from '@/api/registers/placement';
 import { once } from '@/api/sync/once';

@@ -1,5 +1,6 @@
 import { isIPv6 } from 'node:net';
 import { networkInterfaces } from 'node:os';
+import { isLoopback } from '@/domain/server-link';
 
 type Interfaces = ReturnType<typeof networkInterfaces>;
 
@@ -7,7 +8,7 @@ const EVERY_INTERFACE = ['0.0.0.0', '::'];
 const VIRTUAL = /^(docker|br-|veth|virbr|vmnet|vboxnet|vEthernet|VirtualBox|VMware|u?tun|tap|wg|tailscale)/;
 
 /** This computer's addresses. The first is the likeliest to be on the shop's network. */
-export function networkAddresses(interfaces: Interfaces = networkInterfaces()): string[] {
+function networkAddresses(interfaces: Interfaces = networkInterfaces()): string[] {
   return Object.entries(interfaces)
     .sort(([a], [b]) => Number(VIRTUAL.test(a)) - Number(VIRTUAL.test(b)))
     .flatMap(([, addresses]) => addresses ?? [])
@@ -26,5 +27,5 @@ export function urlsOf(
   if (EVERY_INTERFACE.includes(host)) {
     return { local: url('127.0.0.1'), network: networkAddresses(interfaces).map(url) };
   }
-  return { local: url(host), network: /^(localhost$|::1$|127\.)/.test(host) ? [] : [url(host)] };
+  return { local: url(host), network: isLoopback(host) ? [] : [url(host)] };
 }

@@ -1,7 +1,10 @@
+import type { Actor } from '@/api/auth/actor';
 import { EVERY_STORE, type Tx } from '@/api/db/database';
 import { newId } from '@/api/db/ids';
 import { insertRows } from '@/api/db/statement';
 import type { Db, Tables } from '@/api/db/tables';
+import { once } from '@/api/sync/once';
+import type { AdjustmentInput } from '@/domain/contract/customers';
 import { notFound } from '@/domain/refusal';
 
 export async function requireCustomer(db: Db, id: string): Promise<Tables['customers']> {
@@ -23,4 +26,27 @@ export async function postToLedger(
     .where('id', '=', entry.customerId)
     .execute();
   tx.nudge(EVERY_STORE);
+}
+
+export async function adjustBalance(
+  tx: Tx,
+  actor: Actor,
+  customerId: string,
+  input: AdjustmentInput,
+): Promise<Tables['customers']> {
+  const { clientRef, amount, note } = input;
+  await requireCustomer(tx.db, customerId);
+  await once(tx, actor, {
+    clientRef,
+    kind: `adjustment:${customerId}`,
+    storeId: null,
+    create: (id) =>
+      postToLedger(
+        tx,
+        { customerId, type: 'adjustment', amount, refId: null, note, userId: actor.id, at: tx.now },
+        id,
+      ),
+    load: async () => undefined,
+  });
+  return requireCustomer(tx.db, customerId);
 }

@@ -1,12 +1,11 @@
 import type { Actor } from '@/api/auth/actor';
-import type { Tx } from '@/api/db/database';
 import { fetchPage, holdsWords, mapPage } from '@/api/db/paging';
 import type { Tables } from '@/api/db/tables';
 import { route } from '@/api/http/route';
 import { once } from '@/api/sync/once';
-import { customersApi, type AdjustmentInput, type Customer } from '@/domain/contract/customers';
+import { customersApi, type Customer } from '@/domain/contract/customers';
 import { collect, payOut, reverseCollection } from './collections';
-import { postToLedger, requireCustomer } from './ledger';
+import { adjustBalance, requireCustomer } from './ledger';
 import { createCustomer, updateCustomer } from './save';
 import { ledgerPage } from './statement';
 
@@ -15,29 +14,6 @@ type CustomerRow = Tables['customers'];
 const presentFor =
   ({ businessId }: Actor) =>
   (row: CustomerRow): Customer => ({ ...row, businessId });
-
-async function adjustBalance(
-  tx: Tx,
-  actor: Actor,
-  customerId: string,
-  input: AdjustmentInput,
-): Promise<CustomerRow> {
-  const { clientRef, amount, note } = input;
-  await requireCustomer(tx.db, customerId);
-  await once(tx, actor, {
-    clientRef,
-    kind: `adjustment:${customerId}`,
-    storeId: null,
-    create: (id) =>
-      postToLedger(
-        tx,
-        { customerId, type: 'adjustment', amount, refId: null, note, userId: actor.id, at: tx.now },
-        id,
-      ),
-    load: async () => undefined,
-  });
-  return requireCustomer(tx.db, customerId);
-}
 
 export const customerRoutes = [
   route(customersApi.list, ({ database, actor, query }) =>

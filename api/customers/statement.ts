@@ -1,8 +1,8 @@
 import { sql, type SqlBool } from 'kysely';
 import type { Actor } from '@/api/auth/actor';
+import { lookUp, namesIn, reversedIn } from '@/api/db/lookups';
 import { fetchPage, mapPage, type PageRequest } from '@/api/db/paging';
 import type { Db, Tables } from '@/api/db/tables';
-import { lookUp, namesIn, reversedIn } from '@/api/history/lookups';
 import { maySeeRecord } from '@/api/history/scope';
 import type { LedgerEntry } from '@/domain/contract/customers';
 import type { Page } from '@/domain/contract/endpoint';

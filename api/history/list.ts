@@ -1,11 +1,11 @@
 import type { Actor } from '@/api/auth/actor';
+import { lookUp, namesIn, reversedIn } from '@/api/db/lookups';
 import { mapPage } from '@/api/db/paging';
 import type { Db, Tables } from '@/api/db/tables';
 import type { Page } from '@/domain/contract/endpoint';
 import type { HistoryFilter, HistoryItem } from '@/domain/contract/history';
 import { SAFE_CATEGORY } from '@/domain/drawer';
 import { BLANK_RECORD, entryAsRecord, kindOfCollection, type RecordType } from '@/domain/records';
-import { lookUp, namesIn, reversedIn } from './lookups';
 import { detailSales, saleRows } from './sales';
 import { mergePages, newestInScope, scopeOf, type Scope } from './scope';
 

@@ -1,10 +1,10 @@
 import { requireStore, type Actor } from '@/api/auth/actor';
+import { lookUp, namesIn } from '@/api/db/lookups';
 import type { Db, Tables } from '@/api/db/tables';
 import { presentSales } from '@/api/sales/load';
 import type { Page } from '@/domain/contract/endpoint';
 import type { RecordFilter, SaleDetail } from '@/domain/contract/history';
 import { forbidden, notFound } from '@/domain/refusal';
-import { lookUp, namesIn } from './lookups';
 import { maySeeRecord, newestInScope, scopeOf, type Dated, type Scope } from './scope';
 
 type SaleRow = Tables['sales'];

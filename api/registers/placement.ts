@@ -49,7 +49,7 @@ export async function findOpenSession(
   return (await selectOpenSession(db, storeId))[0];
 }
 
-export async function sessionOpenAt(db: Db, storeId: string, at: Instant): Promise<string | null> {
+async function sessionOpenAt(db: Db, storeId: string, at: Instant): Promise<string | null> {
   const session = await db
     .selectFrom('registerSessions')
     .select(['id', 'closedAt'])

@@ -1,4 +1,5 @@
 import type { NotNull } from 'kysely';
+import { namesIn } from '@/api/db/lookups';
 import type { Db, Tables } from '@/api/db/tables';
 import type { ReplyOf } from '@/domain/contract/endpoint';
 import type { registersApi, RegisterSession } from '@/domain/contract/registers';
@@ -46,16 +47,19 @@ export async function presentSessions(
     db,
     rows.map((row) => row.id),
   );
-  const staff = await db.selectFrom('staff').select(['id', 'displayName']).execute();
-  const names = new Map<string | null, string>(staff.map((user) => [user.id, user.displayName]));
+  const nameOf = await namesIn(
+    db,
+    'staff',
+    rows.flatMap((row) => [row.openedBy, row.closedBy]),
+  );
 
   return rows.map((row) => {
     const flows = flowsById.get(row.id)!;
     const expectedCash = expectedCashOf(row.openingFloat, flows);
     return {
       ...row,
-      openedByName: names.get(row.openedBy) ?? '',
-      closedByName: names.get(row.closedBy) ?? null,
+      openedByName: nameOf(row.openedBy) ?? '',
+      closedByName: nameOf(row.closedBy),
       flows,
       expectedCash,
       difference: row.countedCash === null ? null : row.countedCash - expectedCash,

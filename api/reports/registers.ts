@@ -1,6 +1,6 @@
+import { namesIn } from '@/api/db/lookups';
 import { batches } from '@/api/db/statement';
 import type { Db } from '@/api/db/tables';
-import { namesIn } from '@/api/history/lookups';
 import { presentSessions } from '@/api/registers/sessions';
 import { sessionsOpenedIn } from '@/api/summary/sessions';
 import type { SessionRow } from '@/domain/contract/reports';

@@ -1,3 +1,4 @@
+import { groupedBy } from '@/api/db/lookups';
 import type { Db, Tables } from '@/api/db/tables';
 import type { Sale } from '@/domain/contract/sales';
 import { notFound } from '@/domain/refusal';
@@ -21,13 +22,7 @@ export function presentSale(
   return { ...sale, late: sale.late === 1, stalePrice: sale.stalePrice === 1, status, lines, payments };
 }
 
-function bySale<Row extends { saleId: string | null }>(rows: Row[]): (saleId: string) => Row[] {
-  const groups = new Map<string | null, Row[]>();
-  for (const row of rows) {
-    if (!groups.get(row.saleId)?.push(row)) groups.set(row.saleId, [row]);
-  }
-  return (saleId) => groups.get(saleId) ?? [];
-}
+const bySale = <Row extends { saleId: string | null }>(rows: Row[]) => groupedBy(rows, (row) => row.saleId);
 
 export async function presentSales(db: Db, sales: Tables['sales'][]): Promise<Sale[]> {
   if (sales.length === 0) return [];

@@ -1,4 +1,5 @@
 import { sql, type SqlBool } from 'kysely';
+import { namesIn, receiptsOf } from '@/api/db/lookups';
 import { fetchPage, mapPage, type PageRequest } from '@/api/db/paging';
 import type { Db } from '@/api/db/tables';
 import { requireProduct } from '@/api/products/record';
@@ -54,17 +55,18 @@ export async function listMovements(
     ? productMovements(db, { storeId, productId }, request)
     : storeMovements(db, storeId, request));
 
-  const staff = await db.selectFrom('staff').select(['id', 'displayName']).execute();
-  const refIds = page.data.flatMap((movement) => movement.refId ?? []);
-  const sales =
-    refIds.length === 0
-      ? []
-      : await db.selectFrom('sales').select(['id', 'receiptNo']).where('id', 'in', refIds).execute();
-  const names = new Map(staff.map((user) => [user.id, user.displayName]));
-  const salesById = new Map<string | null, ListedMovement['sale']>(sales.map((sale) => [sale.id, sale]));
+  const nameOf = await namesIn(
+    db,
+    'staff',
+    page.data.map((movement) => movement.userId),
+  );
+  const saleOf = await receiptsOf(
+    db,
+    page.data.map((movement) => movement.refId),
+  );
   return mapPage(page, (movement) => ({
     ...movement,
-    userName: names.get(movement.userId) ?? '',
-    sale: salesById.get(movement.refId) ?? null,
+    userName: nameOf(movement.userId) ?? '',
+    sale: saleOf(movement.refId),
   }));
 }

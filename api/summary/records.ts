@@ -1,8 +1,8 @@
 import { requirePermission, requireStore, type Actor } from '@/api/auth/actor';
 import { loadBusiness } from '@/api/business/business';
+import { namesIn, receiptsOf } from '@/api/db/lookups';
 import { fetchPage, type PageRequest } from '@/api/db/paging';
 import type { Db } from '@/api/db/tables';
-import { lookUp, namesIn } from '@/api/history/lookups';
 import type { Page } from '@/domain/contract/endpoint';
 import { FIGURE_OF_FLOW, type Figure, type FigureQuery, type FigureRecord } from '@/domain/contract/summary';
 import { hoursOfDay } from '@/domain/day';
@@ -53,14 +53,13 @@ async function presentRecords(db: Db, parts: Part[]): Promise<FigureRecord[]> {
     'customers',
     parts.map((part) => part.customerId),
   );
-  const sales = await lookUp(
+  const saleOf = await receiptsOf(
+    db,
     parts.map((part) => part.saleId),
-    (ids) => db.selectFrom('sales').select(['id', 'receiptNo']).where('id', 'in', ids).execute(),
-    (sale) => sale.id,
   );
   return parts.map((part) => ({
     ...part,
-    receiptNo: sales(part.saleId)[0]?.receiptNo ?? null,
+    receiptNo: saleOf(part.saleId)?.receiptNo ?? null,
     userName: userName(part.userId),
     customerName: customerName(part.customerId),
     late: part.late === 1,

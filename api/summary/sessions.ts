@@ -1,5 +1,5 @@
+import { namesIn } from '@/api/db/lookups';
 import type { Db, Tables } from '@/api/db/tables';
-import { namesIn } from '@/api/history/lookups';
 import { presentSessions } from '@/api/registers/sessions';
 import type { DailySummary } from '@/domain/contract/summary';
 import { followDrawers, type DayCash } from '@/domain/drawer';

@@ -1,6 +1,6 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { namesIn } from '@/api/db/lookups';
 import type { Db, Tables } from '@/api/db/tables';
-import { namesIn } from '@/api/history/lookups';
 import type { Tally } from '@/domain/contract/registers';
 import type { DailySummary, Takings } from '@/domain/contract/summary';
 import { HALF_HOUR, type Span } from '@/domain/day';

@@ -16,7 +16,7 @@ import { RequestFailure } from '@/services/http/failure';
 import { currentLanguage } from '@/stores/preferences';
 
 /** Validates with the schema that the server uses, in the reader's language. */
-export function schemaResolver<Input extends FieldValues, Output>(
+function schemaResolver<Input extends FieldValues, Output>(
   schema: ZodType<Output, Input>,
 ): Resolver<Input, unknown, Output> {
   return (values, _context, options) => {

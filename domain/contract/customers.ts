@@ -28,7 +28,7 @@ export const customerInput = z.object({
 });
 export type CustomerInput = z.output<typeof customerInput>;
 
-export const LEDGER_KINDS = ['creditSale', 'refund', 'collection', 'payout', 'adjustment'] as const;
+const LEDGER_KINDS = ['creditSale', 'refund', 'collection', 'payout', 'adjustment'] as const;
 
 export const ledgerEntry = z.object({
   id: z.string(),

@@ -75,7 +75,7 @@ export type CountLine = z.output<typeof countLine>;
 const countSheet = z.object({ ...sheetFields, lines: linesOf(countLine) });
 export type CountSheet = z.output<typeof countSheet>;
 
-export const deliveryLine = z.object({
+const deliveryLine = z.object({
   productId: field.id,
   quantity: field.positiveQuantity,
   receivedAt: field.instant.optional(),

@@ -1,7 +1,7 @@
 import { barcodeKey } from '@/domain/barcodes';
 import type { Scan } from './scan';
 
-export const REPEAT_WINDOW_MS = 1500;
+const REPEAT_WINDOW_MS = 1500;
 
 /** Makes the same code count once within 1.5 s. Each code has its own window. */
 export class RepeatWindow {

@@ -1,7 +1,7 @@
 import { errorReply, injectFetch } from './inject-fetch';
 import { setUpShop, startServer } from './shop';
 
-export const FIXED_TOKEN = 'stand-in-token';
+const FIXED_TOKEN = 'stand-in-token';
 
 const FAULTS = {
   401: async () => errorReply(401, 'sign_in_needed'),
