@@ -5,6 +5,7 @@ export const kitStrings = strings({
   en: {
     loading: 'Loading…',
     loadFailed: 'This could not be loaded',
+    needsServer: 'This needs the server. What you type stays here until it is back.',
     stale: 'Not up to date. Last updated {{when}}.',
     staleUndated: 'Not up to date. This is the last saved copy.',
     searchChoices: 'Search the list',
@@ -53,6 +54,7 @@ export const kitStrings = strings({
   tr: {
     loading: 'Yükleniyor…',
     loadFailed: 'Bu bölüm yüklenemedi',
+    needsServer: 'Bu işlem için sunucu gerekli. Yazdıklarınız bağlantı gelene kadar burada kalır.',
     stale: 'Güncel değil. Son güncelleme: {{when}}.',
     staleUndated: 'Güncel değil. Son kaydedilen kopya gösteriliyor.',
     searchChoices: 'Listede ara',

@@ -1,8 +1,8 @@
 import type { BodyOf, Page, QueryOf, ReplyOf } from '@/domain/contract/endpoint';
 import { productImportApi, type ImportProgress, type ImportReport } from '@/domain/contract/product-import';
 import { productsApi, type Product } from '@/domain/contract/products';
-import { LIMITS } from '@/domain/limits';
 import { till } from '@/services/device';
+import { fetchEveryPage } from './every-page';
 
 const { client } = till;
 const IMPORT_TIMEOUT_MS = 10 * 60_000;
@@ -35,15 +35,8 @@ export async function takeInternalCode(): Promise<string> {
   return (await client.call(productsApi.internalCode, {})).barcode;
 }
 
-export async function fetchEveryProduct(): Promise<Product[]> {
-  const products: Product[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await fetchProducts({ limit: LIMITS.pageSize, cursor });
-    products.push(...page.data);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return products;
+export function fetchEveryProduct(): Promise<Product[]> {
+  return fetchEveryPage(fetchProducts);
 }
 
 export function importProducts(

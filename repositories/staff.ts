@@ -6,18 +6,11 @@ import {
   type StaffMember,
   type StaffUser,
 } from '@/domain/contract/staff';
-import { LIMITS } from '@/domain/limits';
 import { till } from '@/services/device';
+import { fetchEveryPage } from './every-page';
 
-export async function fetchStaff(): Promise<StaffMember[]> {
-  const staff: StaffMember[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await till.client.call(staffApi.list, { query: { limit: LIMITS.pageSize, cursor } });
-    staff.push(...page.data);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return staff;
+export function fetchStaff(): Promise<StaffMember[]> {
+  return fetchEveryPage((query) => till.client.call(staffApi.list, { query }));
 }
 
 export function inviteStaff(body: StaffInput): Promise<Invited> {

@@ -13,8 +13,8 @@ import {
   type StoreLevel,
 } from '@/domain/contract/stock';
 import type { Instant } from '@/domain/day';
-import { LIMITS } from '@/domain/limits';
 import { till } from '@/services/device';
+import { fetchEveryPage } from './every-page';
 
 const MOVEMENTS_A_PAGE = 50;
 
@@ -40,17 +40,8 @@ export function fetchTrend(storeId: string, productId: string): Promise<StockTre
   return till.client.call(stockApi.trend, { query: { storeId, productId } });
 }
 
-export async function fetchToOrder(storeId: string): Promise<OrderLine[]> {
-  const lines: OrderLine[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await till.client.call(stockApi.toOrder, {
-      query: { storeId, cursor, limit: LIMITS.pageSize },
-    });
-    lines.push(...page.data);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return lines;
+export function fetchToOrder(storeId: string): Promise<OrderLine[]> {
+  return fetchEveryPage((page) => till.client.call(stockApi.toOrder, { query: { storeId, ...page } }));
 }
 
 export function fetchStandings(

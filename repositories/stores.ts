@@ -1,10 +1,10 @@
 import type { BodyOf } from '@/domain/contract/endpoint';
 import { storesApi, type Store } from '@/domain/contract/stores';
-import { LIMITS } from '@/domain/limits';
 import { till } from '@/services/device';
+import { fetchEveryPage } from './every-page';
 
-export async function fetchStores(): Promise<Store[]> {
-  return (await till.client.call(storesApi.list, { query: { limit: LIMITS.pageSize } })).data;
+export function fetchStores(): Promise<Store[]> {
+  return fetchEveryPage((query) => till.client.call(storesApi.list, { query }));
 }
 
 export function addStore(name: string): Promise<Store> {

@@ -3,6 +3,7 @@ import { getRandomValues } from 'expo-crypto';
 import { v4 } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 import type { Language } from '@/locales/strings';
+import { later } from './later';
 import { defaultServerAddress } from './server-address';
 import { bulkStore } from './storage/bulk';
 import { watchOtherTabs } from './storage/other-tabs';
@@ -26,10 +27,7 @@ export const till = createTill({
   deviceTime: () => Date.now(),
   // Browsers withhold randomUUID over plain HTTP, but not getRandomValues.
   newId: () => v4({ random: getRandomValues(new Uint8Array(16)) }),
-  later(task, delayMs) {
-    const timer = setTimeout(task, delayMs);
-    return () => clearTimeout(timer);
-  },
+  later,
   serverAddress: () => deviceSettings.getState().serverAddress,
   language: () => deviceSettings.getState().language,
 });

@@ -6,3 +6,12 @@ export interface PaperSize {
   width?: number;
   height?: number;
 }
+
+export const POINTS_PER_MM = 72 / 25.4;
+
+export function inWholePoints(millimetres: { width: number; height: number }): PaperSize {
+  return {
+    width: Math.round(millimetres.width * POINTS_PER_MM),
+    height: Math.round(millimetres.height * POINTS_PER_MM),
+  };
+}

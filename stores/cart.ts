@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { recordSale } from '@/repositories/sales';
 import { createCarts, type CartsState } from '@/services/carts';
 import { till } from '@/services/device';
+import { later } from '@/services/later';
 import { cartsKey } from '@/services/other-carts';
 import { onLeavingApp } from '@/services/page';
 import { watchOtherTabs } from '@/services/storage/other-tabs';
@@ -14,10 +15,7 @@ export const carts = createCarts({
   newId: till.newId,
   nextReceiptNo: till.nextReceiptNo,
   record: recordSale,
-  later(task, delayMs) {
-    const timer = setTimeout(task, delayMs);
-    return () => clearTimeout(timer);
-  },
+  later,
 });
 
 function openFor({ user, storeId }: Account): void {

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { RecordTable } from '@/components/history/RecordTable';
-import { usePeriodInAddress } from '@/components/history/usePeriodInAddress';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flex';
@@ -9,6 +8,7 @@ import { PeriodChips } from '@/components/ui/PeriodChips';
 import { Empty } from '@/components/ui/Placeholders';
 import { BLANK_RECORD, entryAsRecord, type EntryKind } from '@/domain/records';
 import { categoryKey } from '@/domain/search';
+import { usePeriodInAddress } from '@/hooks/usePeriodInAddress';
 import { useServerList } from '@/hooks/useServerData';
 import { useStrings } from '@/hooks/useStrings';
 import { useWaitingRecords } from '@/hooks/useWaitingRecords';

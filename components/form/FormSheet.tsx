@@ -6,7 +6,7 @@ import { Column } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import { useStrings } from '@/hooks/useStrings';
 import { commonStrings } from '@/locales/common';
-import { historyStrings } from '@/locales/history';
+import { kitStrings } from '@/locales/kit';
 import { useOnline } from '@/stores/replica';
 import { FormFailure } from './fields';
 import type { Bound } from './useBinding';
@@ -23,7 +23,7 @@ interface Props<Values extends FieldValues> extends Omit<DialogProps, 'footer' |
 }
 
 export function NeedsServer(): ReactElement {
-  const t = useStrings(historyStrings);
+  const t = useStrings(kitStrings);
   return (
     <Notice
       kind="warning"

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
+import { ALL_STORES, StoreChip } from '@/components/account/StoreChip';
 import { Screen } from '@/components/layout/Screen';
 import { ChipStrip } from '@/components/ui/Chip';
 import { PeriodChips } from '@/components/ui/PeriodChips';
@@ -11,6 +12,7 @@ import type { HistoryFilter } from '@/domain/contract/history';
 import { LIMITS } from '@/domain/limits';
 import { RECORD_TYPES } from '@/domain/records';
 import { useOtherStores } from '@/hooks/useOtherStores';
+import { usePeriodInAddress } from '@/hooks/usePeriodInAddress';
 import { useServerData, useServerList } from '@/hooks/useServerData';
 import { useStrings } from '@/hooks/useStrings';
 import { useWaitingRecords } from '@/hooks/useWaitingRecords';
@@ -18,25 +20,17 @@ import { commonStrings } from '@/locales/common';
 import { historyStrings } from '@/locales/history';
 import { fetchColleagues, fetchHistory } from '@/repositories/history';
 import { useCan, useStoreId } from '@/stores/account';
-import { useReplica } from '@/stores/replica';
 import { RecordTable } from './RecordTable';
-import { usePeriodInAddress } from './usePeriodInAddress';
 
 const ALL = 'all';
 const TYPING_PAUSE_MS = 320;
 
 function Filters({ filter }: { filter: HistoryFilter }): ReactElement {
   const t = useStrings(historyStrings);
-  const common = useStrings(commonStrings);
-  const stores = useReplica((replica) => replica.settings?.stores) ?? [];
   const seesOthers = useCan('viewOthersRecords');
   const staff =
     useServerData(['colleagues'], fetchColleagues, { enabled: seesOthers, live: false }).data ?? [];
-  const choice = (
-    name: 'type' | 'cashierId' | 'storeId',
-    all: string,
-    options: { value: string; label: string }[],
-  ) => ({
+  const choice = (name: 'type' | 'cashierId', all: string, options: { value: string; label: string }[]) => ({
     chip: true,
     options: [{ value: ALL, label: all }, ...options],
     value: filter[name] ?? ALL,
@@ -62,16 +56,7 @@ function Filters({ filter }: { filter: HistoryFilter }): ReactElement {
           )}
         />
       )}
-      {stores.length > 1 && (
-        <Select
-          label={common('store')}
-          {...choice(
-            'storeId',
-            common('allStores'),
-            stores.map((store) => ({ value: store.id, label: store.name })),
-          )}
-        />
-      )}
+      <StoreChip storeId={filter.storeId} onChange={(storeId) => router.setParams({ storeId })} />
     </ChipStrip>
   );
 }
@@ -100,7 +85,8 @@ export function HistoryScreen(): ReactElement {
     : {
         from: period.value.from,
         to: period.value.to,
-        storeId: params.storeId === ALL ? undefined : (id.safeParse(params.storeId).data ?? ownStoreId),
+        storeId:
+          params.storeId === ALL_STORES ? undefined : (id.safeParse(params.storeId).data ?? ownStoreId),
         cashierId: id.safeParse(params.cashierId).data,
         type: RECORD_TYPES.find((type) => type === params.type),
       };

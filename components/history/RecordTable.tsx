@@ -6,6 +6,7 @@ import { LoadFailure, Loading } from '@/components/ui/Placeholders';
 import { StaleMarker } from '@/components/ui/StaleMarker';
 import { TitleCell } from '@/components/ui/TitleCell';
 import type { HistoryItem } from '@/domain/contract/history';
+import { joinWords } from '@/domain/words';
 import { useFormat } from '@/hooks/useFormat';
 import type { ServerData } from '@/hooks/useServerData';
 import { useStrings } from '@/hooks/useStrings';
@@ -16,7 +17,7 @@ import { historyStrings } from '@/locales/history';
 import { useReplica } from '@/stores/replica';
 import { RecordFlags } from './RecordFlags';
 import { RecordSheet } from './RecordSheet';
-import { joinWords, KIND_LOOK, useRecordWords } from './record-words';
+import { KIND_LOOK, useRecordWords } from './record-words';
 
 interface Props {
   stored: ServerData<HistoryItem[]> & { hasMore: boolean; loadMore(): void };

@@ -6,13 +6,14 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import type { Refund, SaleDetail } from '@/domain/contract/history';
 import { tenderedOf } from '@/domain/receipt';
+import { joinWords } from '@/domain/words';
 import { useFormat } from '@/hooks/useFormat';
 import { useStrings } from '@/hooks/useStrings';
 import { commonStrings } from '@/locales/common';
 import { historyStrings } from '@/locales/history';
 import { refundStrings } from '@/locales/refunds';
 import { PaymentRows } from './PaymentRows';
-import { joinWords, KIND_LOOK } from './record-words';
+import { KIND_LOOK } from './record-words';
 
 export function SaleLinesCard({ sale }: { sale: SaleDetail }): ReactElement {
   const t = useStrings(refundStrings);

@@ -1,6 +1,7 @@
 import type { IconName } from '@/components/ui/Icon';
 import type { HistoryItem } from '@/domain/contract/history';
 import { isSafeMove, type RecordKind } from '@/domain/records';
+import { joinWords } from '@/domain/words';
 import { useStrings } from '@/hooks/useStrings';
 import { commonStrings } from '@/locales/common';
 import type { Accent } from '@/theme';
@@ -16,9 +17,6 @@ export const KIND_LOOK: Record<RecordKind, { icon: IconName; accent: Accent }> =
   toSafe: { icon: 'lock-closed-outline', accent: 'grey' },
   fromSafe: { icon: 'lock-open-outline', accent: 'grey' },
 };
-
-export const joinWords = (...words: (string | null | undefined | false)[]): string =>
-  words.filter(Boolean).join(' · ');
 
 interface RecordWords {
   /** The receipt, customer or category that a record is about. */

@@ -1,18 +1,15 @@
 import { useIsFocused } from 'expo-router';
 import type { Takings } from '@/domain/contract/home';
-import { dayOf } from '@/domain/day';
-import { useFormat } from '@/hooks/useFormat';
 import { useServerData, type ServerData } from '@/hooks/useServerData';
+import { useToday } from '@/hooks/useToday';
 import { fetchTakings } from '@/repositories/home';
-import { till } from '@/services/device';
 import { useStoreId } from '@/stores/account';
 import { useReplica } from '@/stores/replica';
 
 /** Keyed by day and register, so that an offline till never shows an earlier one's figures as today's. */
 export function useTakings(): ServerData<Takings | null> {
   const storeId = useStoreId();
-  const { timeZone } = useFormat();
-  const today = useReplica(() => dayOf(till.now(), timeZone));
+  const today = useToday();
   const registerId = useReplica((replica) => replica.register?.id);
   const ready = useReplica((replica) => replica.ready);
   const focused = useIsFocused();

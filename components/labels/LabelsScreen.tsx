@@ -14,14 +14,13 @@ import { useFormat } from '@/hooks/useFormat';
 import { useStrings } from '@/hooks/useStrings';
 import { commonStrings } from '@/locales/common';
 import { labelStrings } from '@/locales/labels';
+import { POINTS_PER_MM } from '@/services/print-outcome';
 import { includeInLabels, replaceLabelPicks, useLabelJob } from '@/stores/labels';
 import { useReplica } from '@/stores/replica';
 import { space, useLayout } from '@/theme';
 import { PaperCard } from './PaperCard';
 import { ProductPicker } from './ProductPicker';
 import { useLabelRows, type LabelRow } from './useLabelRows';
-
-const POINTS_PER_MM = 72 / 25.4;
 
 export function LabelsScreen(): ReactElement {
   const t = useStrings(labelStrings);

@@ -5,7 +5,7 @@ import { tenderedOf, vatByRate, type Receipt } from '@/domain/receipt';
 import { commonStrings } from '@/locales/common';
 import { receiptStrings } from '@/locales/receipt';
 import { translator } from '@/locales/translate';
-import type { PaperSize } from '@/services/print-outcome';
+import { inWholePoints, type PaperSize } from '@/services/print-outcome';
 import type { ReceiptPaper } from '@/stores/receipt-paper';
 
 export interface ReceiptDetails {
@@ -25,7 +25,6 @@ const PAPERS = {
 };
 const LINE_HEIGHT = 1.35;
 const LONGEST_ROLL_PAGE = 3000;
-const POINTS_PER_MM = 72 / 25.4;
 
 interface Row {
   text: string;
@@ -126,8 +125,5 @@ export function receiptPage(
         ${sections.map((rows) => html`<section>${rows.map(row)}</section>`)}
       </body>
     </html>`;
-  return {
-    page,
-    size: { width: Math.round(width * POINTS_PER_MM), height: Math.round(height * POINTS_PER_MM) },
-  };
+  return { page, size: inWholePoints({ width, height }) };
 }

@@ -16,13 +16,12 @@ import { Grid } from '@/components/ui/Grid';
 import { Notice } from '@/components/ui/Notice';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { countForm, type CurrentSession } from '@/domain/contract/registers';
-import { dayOf } from '@/domain/day';
 import { sessionSection, verdictOf } from '@/domain/summary/drawer-sections';
 import { useClientRef } from '@/hooks/useClientRef';
 import { useStrings } from '@/hooks/useStrings';
+import { useToday } from '@/hooks/useToday';
 import { registerCloseStrings } from '@/locales/register-close';
 import { closeRegister } from '@/repositories/registers';
-import { till } from '@/services/device';
 import { isRefused, isUnreachable } from '@/services/http/failure';
 import { useLayout } from '@/theme';
 import { CashCounter } from './CashCounter';
@@ -44,7 +43,7 @@ export function CloseRegisterForm({ session, refresh }: Props): ReactElement {
   const [first, setFirst] = useState(expectedCash);
   const [opened, setOpened] = useState<CellAddress>();
   const releaseGuard = useRef<() => void>(undefined);
-  const today = dayOf(till.now(), format.timeZone);
+  const today = useToday();
 
   const { form, submit, saving, dirty } = useSchemaForm(
     countForm,

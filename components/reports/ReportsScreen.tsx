@@ -1,6 +1,6 @@
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
-import { usePeriodInAddress } from '@/components/history/usePeriodInAddress';
+import { ALL_STORES, StoreChip } from '@/components/account/StoreChip';
 import { Screen } from '@/components/layout/Screen';
 import { Card } from '@/components/ui/Card';
 import { Chip, ChipRow } from '@/components/ui/Chip';
@@ -21,6 +21,7 @@ import type { Period } from '@/domain/periods';
 import { reportCsv } from '@/domain/reports/export';
 import { reportWordingOf, type ReportWording } from '@/domain/reports/wording';
 import { useFormat } from '@/hooks/useFormat';
+import { usePeriodInAddress } from '@/hooks/usePeriodInAddress';
 import { useServerData } from '@/hooks/useServerData';
 import { fetchReport } from '@/repositories/reports';
 import { useReplica } from '@/stores/replica';
@@ -28,8 +29,6 @@ import { useLayout } from '@/theme';
 import { ReportTable, ROWS_SHOWN } from './ReportTable';
 import { SalesChart } from './SalesChart';
 import { viewOf, type ReportView } from './views';
-
-const ALL = 'all';
 
 interface FindingsProps {
   name: ReportKey;
@@ -155,18 +154,10 @@ export function ReportsScreen(): ReactElement {
             <ChipRow wrap {...reportChoice} />
           </Column>
         )}
-        {stores.length > 1 && (
-          <Select
-            chip
-            label={common('store')}
-            options={[
-              { value: ALL, label: common('allStores') },
-              ...stores.map((one) => ({ value: one.id, label: one.name })),
-            ]}
-            value={storeId ?? ALL}
-            onChange={(value) => router.setParams({ storeId: value === ALL ? undefined : value })}
-          />
-        )}
+        <StoreChip
+          storeId={storeId}
+          onChange={(chosen) => router.setParams({ storeId: chosen === ALL_STORES ? undefined : chosen })}
+        />
       </Row>
       <PeriodChips {...period} />
       {staleSince !== undefined && <StaleMarker since={staleSince} onRetry={refresh} />}

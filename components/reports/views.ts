@@ -1,4 +1,3 @@
-import { joinWords } from '@/components/history/record-words';
 import type { IconName } from '@/components/ui/Icon';
 import type { ReportKey, ReportOf } from '@/domain/contract/reports';
 import { dayOf } from '@/domain/day';
@@ -6,6 +5,7 @@ import type { Format } from '@/domain/format';
 import type { Minor } from '@/domain/money';
 import { productName, type ReportWording } from '@/domain/reports/wording';
 import { verdictOf } from '@/domain/summary/drawer-sections';
+import { joinWords } from '@/domain/words';
 import type { Accent } from '@/theme';
 import { ROWS_SHOWN, type Table, type TableRow } from './ReportTable';
 

@@ -7,10 +7,10 @@ import type { DailySummary } from '@/domain/contract/summary';
 import { SUMMARY_PAPERS, summaryCsv, summaryPage, type SummaryPaper } from '@/domain/summary/export';
 import { useStrings } from '@/hooks/useStrings';
 import { receiptStrings } from '@/locales/receipt';
+import { inWholePoints } from '@/services/print-outcome';
 import { useWording } from './useWording';
 
 const PAPERS = Object.keys(SUMMARY_PAPERS) as SummaryPaper[];
-const toPoints = (millimetres: number): number => Math.round((millimetres * 72) / 25.4);
 
 export function ExportChips({ summary, place }: { summary: DailySummary; place: string }): ReactElement {
   const words = useWording();
@@ -20,12 +20,7 @@ export function ExportChips({ summary, place }: { summary: DailySummary; place: 
   const { exportCsv, exporting } = useCsvExport();
   const [choosing, setChoosing] = useState(false);
   const printOn = (paper: SummaryPaper | undefined) => {
-    if (!paper) return;
-    const { width, height } = SUMMARY_PAPERS[paper];
-    void print(summaryPage(summary, place, words, paper), {
-      width: toPoints(width),
-      height: toPoints(height),
-    });
+    if (paper) void print(summaryPage(summary, place, words, paper), inWholePoints(SUMMARY_PAPERS[paper]));
   };
   const saveCsv = () =>
     exportCsv(`${common('section.summary')} ${summary.date} ${place}`, summaryCsv(summary, place, words));

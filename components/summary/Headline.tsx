@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { joinWords } from '@/components/history/record-words';
 import { FigureCard } from '@/components/ui/FigureCard';
 import { Grid } from '@/components/ui/Grid';
 import { Hero } from '@/components/ui/Hero';
@@ -7,6 +6,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { DailySummary } from '@/domain/contract/summary';
 import { sessionsOpenedOn, verdictOf } from '@/domain/summary/drawer-sections';
 import { changeOnWeekBefore } from '@/domain/summary/sections';
+import { joinWords } from '@/domain/words';
 import { useLayout } from '@/theme';
 import type { CellAddress } from './RecordsSheet';
 import { useWording } from './useWording';

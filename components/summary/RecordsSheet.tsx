@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { joinWords, KIND_LOOK } from '@/components/history/record-words';
+import { KIND_LOOK } from '@/components/history/record-words';
 import { Sheet } from '@/components/ui/Dialog';
 import { FactRow } from '@/components/ui/FactRow';
 import { Column } from '@/components/ui/Flex';
@@ -11,6 +11,7 @@ import { VirtualList } from '@/components/ui/VirtualList';
 import type { FigureQuery, FigureRecord } from '@/domain/contract/summary';
 import { SAFE_CATEGORY } from '@/domain/drawer';
 import { cellText, totalBehind, type Section } from '@/domain/summary/section';
+import { joinWords } from '@/domain/words';
 import { useServerList } from '@/hooks/useServerData';
 import { useStrings } from '@/hooks/useStrings';
 import { useWhen } from '@/hooks/useWhen';

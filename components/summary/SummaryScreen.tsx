@@ -1,17 +1,17 @@
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { ALL_STORES, StoreChip } from '@/components/account/StoreChip';
 import { Screen } from '@/components/layout/Screen';
 import { Chip, ChipStrip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
 import { LoadFailure, Loading } from '@/components/ui/Placeholders';
-import { Select } from '@/components/ui/Select';
 import { StaleMarker } from '@/components/ui/StaleMarker';
 import * as field from '@/domain/contract/fields';
 import { dayOf, type Day } from '@/domain/day';
 import { useOtherStores } from '@/hooks/useOtherStores';
 import { useServerData } from '@/hooks/useServerData';
+import { useToday } from '@/hooks/useToday';
 import { fetchDailySummary } from '@/repositories/summary';
-import { till } from '@/services/device';
 import { useStoreId } from '@/stores/account';
 import { useQueue } from '@/stores/queue';
 import { useOpenRegister, useReplica } from '@/stores/replica';
@@ -21,8 +21,6 @@ import { ExportChips } from './ExportChips';
 import { Figures } from './Figures';
 import { useWording } from './useWording';
 
-const ALL = 'all';
-
 export function SummaryScreen(): ReactElement {
   const { t, common, format } = useWording();
   const params = useLocalSearchParams();
@@ -30,10 +28,10 @@ export function SummaryScreen(): ReactElement {
   const ownStoreId = useStoreId();
   const settings = useReplica((replica) => replica.settings);
   const register = useOpenRegister();
-  const today = useReplica(() => dayOf(till.now(), format.timeZone));
+  const today = useToday();
   const date = field.day.safeParse(params.date).data ?? today;
   const stores = settings?.stores ?? [];
-  const allStores = params.storeId === ALL;
+  const allStores = params.storeId === ALL_STORES;
   const storeId = allStores ? undefined : (field.id.safeParse(params.storeId).data ?? ownStoreId);
   const elsewhere = storeId !== ownStoreId;
   useOtherStores(storeId);
@@ -43,7 +41,7 @@ export function SummaryScreen(): ReactElement {
   );
   const focused = useIsFocused();
   const { data, error, staleSince, refresh } = useServerData(
-    ['daily-summary', date, storeId ?? ALL],
+    ['daily-summary', date, storeId ?? ALL_STORES],
     () => fetchDailySummary(date, storeId),
     {
       enabled: focused,
@@ -73,18 +71,10 @@ export function SummaryScreen(): ReactElement {
       {waiting > 0 && <Notice kind="warning" message={t('waiting', { count: waiting })} />}
       {(!wide || stores.length > 1 || mayClose) && (
         <ChipStrip>
-          {stores.length > 1 && (
-            <Select
-              chip
-              label={common('store')}
-              options={[
-                { value: ALL, label: common('allStores') },
-                ...stores.map(({ id, name }) => ({ value: id, label: name })),
-              ]}
-              value={storeId ?? ALL}
-              onChange={(chosen) => router.setParams({ storeId: chosen === ownStoreId ? undefined : chosen })}
-            />
-          )}
+          <StoreChip
+            storeId={storeId}
+            onChange={(chosen) => router.setParams({ storeId: chosen === ownStoreId ? undefined : chosen })}
+          />
           {mayClose && (
             <Chip
               icon="lock-closed-outline"

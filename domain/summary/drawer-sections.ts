@@ -3,6 +3,7 @@ import { FIGURE_OF_FLOW, type DailySummary, type FigureQuery } from '@/domain/co
 import { dayOf, type Instant } from '@/domain/day';
 import { CASH_FLOW_SIGNS, CASH_FLOWS, type CashFlows } from '@/domain/drawer';
 import type { Minor } from '@/domain/money';
+import { joinWords } from '@/domain/words';
 import { moneyCell, outgoingCell, type Line, type Section, type Wording } from './section';
 
 type Where = Omit<FigureQuery, 'figure'>;
@@ -80,15 +81,15 @@ export function sessionSection(
     );
   }
   const from = when(session.openedAt);
-  const people = [
+  const people = joinWords(
     storeName,
     t('openedBy', { name: session.openedByName }),
     closedByName && t('closedBy', { name: closedByName }),
-  ];
+  );
   return {
     key: `register-${session.id}`,
     title: closedAt === null ? t('registerOpen', { from }) : t('register', { from, to: when(closedAt) }),
-    notes: [people.filter(Boolean).join(' · '), ...(note ? [t('note', { note })] : [])],
+    notes: [people, ...(note ? [t('note', { note })] : [])],
     verdict: verdictOf(session.difference, words),
     lines,
   };

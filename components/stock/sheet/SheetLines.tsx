@@ -6,6 +6,7 @@ import { Empty } from '@/components/ui/Placeholders';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { ONE } from '@/domain/quantity';
 import { timeOf, totalOf, type SheetLine } from '@/domain/stock-sheet';
+import { joinWords } from '@/domain/words';
 import { useFormat } from '@/hooks/useFormat';
 import { useStrings } from '@/hooks/useStrings';
 import { sheetStrings } from '@/locales/stock-sheet';
@@ -60,7 +61,7 @@ export function SheetLines({ slot, lines, onEdit }: Props): ReactElement {
     return (
       <ListRow
         title={name}
-        subtitle={facts.filter(Boolean).join(' · ')}
+        subtitle={joinWords(...facts)}
         value={format.quantity(totalOf(line), unit)}
         selected={index === 0}
         onPress={onEdit && (() => onEdit(line))}

@@ -1,9 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { day } from '@/domain/contract/fields';
-import { dayOf, type Day } from '@/domain/day';
+import type { Day } from '@/domain/day';
 import { PERIOD_PRESETS, periodOf, type Period, type PeriodPreset } from '@/domain/periods';
-import { till } from '@/services/device';
-import { useBusiness } from '@/stores/business';
+import { useToday } from './useToday';
 
 interface PeriodChoice {
   value: Period;
@@ -22,10 +21,7 @@ function choose({ preset, from, to }: Period): void {
 /** The props of PeriodChips, kept in the address as `period`, or as `from` and `to`. */
 export function usePeriodInAddress(fallback: PeriodPreset): PeriodChoice {
   const params = useLocalSearchParams();
-  const today = dayOf(
-    till.now(),
-    useBusiness((business) => business.timeZone),
-  );
+  const today = useToday();
   const [from, to] = [day.safeParse(params.from).data, day.safeParse(params.to).data];
   const preset = PERIOD_PRESETS.find((known) => known === params.period) ?? fallback;
   return {
