@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, section: 32 } as const;
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const;
 export const radius = { small: 10, control: 14, card: 18, dialog: 24, panel: 32, round: 999 } as const;
 
 /** The smallest side of anything that can be tapped. */
