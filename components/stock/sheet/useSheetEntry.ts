@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { isOverlayOpen } from '@/components/ui/overlays';
 import { toast } from '@/components/ui/Toast';
-import type { ScanMatch } from '@/domain/catalogue';
-import { ONE } from '@/domain/quantity';
 import { explain } from '@/domain/refusal';
+import { quantityScanned } from '@/domain/scan/quantity';
 import type { Scan } from '@/domain/scan/scan';
 import {
   lineAfterScan,
@@ -61,19 +60,13 @@ export function useSheetEntry(slot: SheetSlot): SheetEntry {
   const pick: SheetEntry['pick'] = (product, times) =>
     orShowRefusal(() => add(product, times ? readQuantity(times, product.unit) : undefined));
 
-  function quantityOf({ product, weight }: ScanMatch, times: string | undefined): number | undefined {
-    if (weight !== undefined) return times ? (weight * readQuantity(times, 'piece')) / ONE : weight;
-    if (times) return readQuantity(times, product.unit);
-    return product.unit === 'piece' ? ONE : undefined;
-  }
-
   useScanner((scan: Scan) =>
     orShowRefusal(() => {
       if (currentSheet(slot).unconfirmed) throw new Error(t('notAddedUnconfirmed'));
       if (editing || isOverlayOpen()) throw new Error(t('notAddedDialog'));
       const match = lookUpScan(scan);
       if (match) {
-        add(match.product, quantityOf(match, scan.times));
+        add(match.product, quantityScanned(match, scan.times));
         return signalScan('hit');
       }
       const named =
