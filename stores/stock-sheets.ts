@@ -1,7 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import { countBody, deliveryBody, type SheetKind, type StockSheet } from '@/domain/stock-sheet';
+import {
+  countBody,
+  deliveryBody,
+  withLine,
+  withoutLine,
+  type SheetKind,
+  type SheetLine,
+  type StockSheet,
+} from '@/domain/stock-sheet';
 import { saveCount, saveDelivery } from '@/repositories/stock';
 import { till } from '@/services/device';
 import { isRefused } from '@/services/http/failure';
@@ -62,6 +70,15 @@ export async function changeSheet(slot: SheetSlot, change: Partial<StockSheet>):
   } catch (failure) {
     hold(key, { sheet: currentSheet(slot), failure });
   }
+}
+
+/** Throws a refusal if the sheet cannot take the line. */
+export function putLine(slot: SheetSlot, line: SheetLine): void {
+  void changeSheet(slot, { lines: withLine(currentSheet(slot).lines, line, slot.kind) });
+}
+
+export function removeLine(slot: SheetSlot, productId: string): void {
+  void changeSheet(slot, { lines: withoutLine(currentSheet(slot).lines, productId) });
 }
 
 export function clearSheet(slot: SheetSlot): Promise<void> {

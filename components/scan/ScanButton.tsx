@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import type { ButtonLook } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
 import type { Scan } from '@/domain/scan/scan';
@@ -11,12 +10,10 @@ import { CameraPane } from './CameraPane';
 interface Props {
   /** The same handler as the screen's `useScanner` will do. It makes no sound by itself. */
   onScan: (scan: Scan) => void;
-  look?: ButtonLook | 'inset';
-  size?: number;
 }
 
 /** An icon button that opens the camera in a dialog for one code. It fits a field's `trailing`. */
-export function ScanButton({ onScan, look, size }: Props): ReactElement {
+export function ScanButton({ onScan }: Props): ReactElement {
   const t = useStrings(scanStrings);
   const [open, setOpen] = useState(false);
   const finish = (scan: Scan) => {
@@ -26,12 +23,7 @@ export function ScanButton({ onScan, look, size }: Props): ReactElement {
   useScanner(finish, { enabled: open });
   return (
     <>
-      <IconButton
-        icon="scan-outline"
-        label={t('scanWithCamera')}
-        {...{ look, size }}
-        onPress={() => setOpen(true)}
-      />
+      <IconButton icon="scan-outline" label={t('scanWithCamera')} onPress={() => setOpen(true)} />
       <Dialog
         open={open}
         icon="scan-outline"

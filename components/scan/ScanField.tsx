@@ -21,8 +21,6 @@ interface Props extends Pick<TextFieldProps, 'testID' | 'style' | 'trailing' | '
   label?: string;
   /** What a person is searching for, without any `3*`; empty when they stop. A scanner's keys never reach it. */
   onSearch?: (query: string) => void;
-  /** Enter in the empty field. */
-  onEmptySubmit?: () => void;
   ref?: Ref<ScanFieldHandle>;
 }
 
@@ -31,7 +29,7 @@ interface Props extends Pick<TextFieldProps, 'testID' | 'style' | 'trailing' | '
  * screen's `useScanner`, with the source `typed` if a person typed it. In a browser F2 focuses it, and so does
  * any character typed outside a field. It holds its own text, so a key renders nothing else.
  */
-export function ScanField({ label, onSearch, onEmptySubmit, trailing, ref, ...field }: Props): ReactElement {
+export function ScanField({ label, onSearch, trailing, ref, ...field }: Props): ReactElement {
   const t = useStrings(scanStrings);
   const input = useRef<TextInput>(null);
   const [shown, show] = useState('');
@@ -66,7 +64,6 @@ export function ScanField({ label, onSearch, onEmptySubmit, trailing, ref, ...fi
       onChangeText={(text) => entry.change(text)}
       onSubmitEditing={() => {
         if (entry.text().trim()) announceEntry({ text: entry.text() }, 'typed', performance.now());
-        else onEmptySubmit?.();
       }}
       trailing={
         <>

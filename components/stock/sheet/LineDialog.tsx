@@ -7,7 +7,7 @@ import { Sheet } from '@/components/ui/Dialog';
 import { Row } from '@/components/ui/Flex';
 import { toast } from '@/components/ui/Toast';
 import type { Minor } from '@/domain/money';
-import { lineForm, withoutLine, type SheetLine } from '@/domain/stock-sheet';
+import { lineForm, type SheetLine } from '@/domain/stock-sheet';
 import { useFormat } from '@/hooks/useFormat';
 import { useServerData } from '@/hooks/useServerData';
 import { useStrings } from '@/hooks/useStrings';
@@ -16,13 +16,8 @@ import { sheetStrings } from '@/locales/stock-sheet';
 import { fetchStandings } from '@/repositories/stock';
 import { till } from '@/services/device';
 import { useTillProduct } from '@/stores/replica';
-import { changeSheet, currentSheet, type SheetSlot } from '@/stores/stock-sheets';
+import { currentSheet, putLine, removeLine, type SheetSlot } from '@/stores/stock-sheets';
 import { SHEET_ICONS } from './SheetButtons';
-import { putLine } from './useSheetEntry';
-
-export function removeLine(slot: SheetSlot, productId: string): void {
-  void changeSheet(slot, { lines: withoutLine(currentSheet(slot).lines, productId) });
-}
 
 interface Props {
   slot: SheetSlot;

@@ -7,8 +7,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useStrings } from '@/hooks/useStrings';
 import { commonStrings } from '@/locales/common';
 import { sheetStrings } from '@/locales/stock-sheet';
-import type { SheetSlot } from '@/stores/stock-sheets';
-import { removeLine } from './LineDialog';
+import { removeLine, type SheetSlot } from '@/stores/stock-sheets';
 
 export function ReviewRow({ slot, line, outcome }: ReviewedLine & { slot: SheetSlot }): ReactElement {
   const t = useStrings(sheetStrings);

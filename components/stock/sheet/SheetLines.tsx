@@ -10,9 +10,9 @@ import { joinWords } from '@/domain/words';
 import { useFormat } from '@/hooks/useFormat';
 import { useStrings } from '@/hooks/useStrings';
 import { sheetStrings } from '@/locales/stock-sheet';
-import type { SheetSlot } from '@/stores/stock-sheets';
+import { putLine, type SheetSlot } from '@/stores/stock-sheets';
 import { SHEET_ICONS } from './SheetButtons';
-import { orShowRefusal, putLine } from './useSheetEntry';
+import { orShowRefusal } from './useSheetEntry';
 
 interface Props {
   slot: SheetSlot;

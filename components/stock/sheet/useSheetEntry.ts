@@ -4,13 +4,7 @@ import { toast } from '@/components/ui/Toast';
 import { explain } from '@/domain/refusal';
 import { quantityScanned } from '@/domain/scan/quantity';
 import type { Scan } from '@/domain/scan/scan';
-import {
-  lineAfterScan,
-  lineForNewPlace,
-  withLine,
-  type SheetLine,
-  type SheetProduct,
-} from '@/domain/stock-sheet';
+import { lineAfterScan, lineForNewPlace, type SheetLine, type SheetProduct } from '@/domain/stock-sheet';
 import { readQuantity } from '@/domain/typed-number';
 import { useScanner } from '@/hooks/useScanner';
 import { useStrings } from '@/hooks/useStrings';
@@ -19,12 +13,7 @@ import { till } from '@/services/device';
 import { lookUpScan } from '@/services/scanner/look-up';
 import { signalScan } from '@/services/scanner/signal';
 import { currentLanguage } from '@/stores/preferences';
-import { changeSheet, currentSheet, type SheetSlot } from '@/stores/stock-sheets';
-
-/** Throws a refusal if the sheet cannot take the line. */
-export function putLine(slot: SheetSlot, line: SheetLine): void {
-  void changeSheet(slot, { lines: withLine(currentSheet(slot).lines, line, slot.kind) });
-}
+import { currentSheet, putLine, type SheetSlot } from '@/stores/stock-sheets';
 
 export function orShowRefusal(step: () => void): void {
   try {
