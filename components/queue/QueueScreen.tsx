@@ -14,6 +14,7 @@ import { useStrings } from '@/hooks/useStrings';
 import { useWhen } from '@/hooks/useWhen';
 import { queueStrings } from '@/locales/queue';
 import { fetchRefusedItems } from '@/repositories/queue';
+import { mayRead } from '@/services/queue/contents';
 import type { QueueItem } from '@/services/queue/item';
 import { useCan, useStoreId, useUser } from '@/stores/account';
 import { useQueue } from '@/stores/queue';
@@ -51,8 +52,7 @@ export function QueueScreen(): ReactElement {
     return [...refusedHere, ...(elsewhere ?? []), ...waiting];
   }, [refusedHere, refusedAnywhere, waiting]);
   const open = items.find((item) => item.ref === openRef);
-  const maySee = (item: QueueItem): boolean =>
-    user.role === 'admin' || item.makerId === user.id || (settles && user.storeIds.includes(item.storeId));
+  const maySee = (item: QueueItem): boolean => mayRead(user, item);
   const stranded = settles ? items.filter((item) => (item.refusal || heldBack) && maySee(item)) : [];
   const needRegister = !registerOpen && stranded.some((item) => item.refusal?.code === 'register_not_found');
 

@@ -4,6 +4,7 @@ import { toast } from '@/components/ui/Toast';
 import { useStrings } from '@/hooks/useStrings';
 import { queueStrings } from '@/locales/queue';
 import { till } from '@/services/device';
+import { mayRead } from '@/services/queue/contents';
 import { itemTitle } from './item-title';
 
 /** Tells the user what the server said about an item that was sent in the background. */
@@ -13,10 +14,12 @@ export function useQueueToasts(): void {
     () =>
       till.listen((event) => {
         if (event.type === 'refused') {
-          const text = t('refused', {
-            what: itemTitle(event.item, t),
-            cause: event.item.refusal?.message ?? '',
-          });
+          const { item } = event;
+          const { user } = till.account.getState();
+          const text =
+            user && mayRead(user, item)
+              ? t('refused', { what: itemTitle(item, t), cause: item.refusal?.message ?? '' })
+              : t('attention', { count: 1 });
           toast.error(text, { label: t('show'), onPress: () => router.navigate('/queue') });
         }
         if (event.type === 'stored' && event.item.kind === 'register') {

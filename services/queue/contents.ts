@@ -1,6 +1,8 @@
 import { saleInput, type SaleInput } from '@/domain/contract/sales';
+import type { StaffUser } from '@/domain/contract/staff';
 import { moneyText } from '@/domain/money';
 import { paidBy, type MoneyMethod, type PaymentLine } from '@/domain/payments';
+import { can } from '@/domain/permissions';
 import type { QueueItem } from './item';
 
 export function saleIn(item: QueueItem): SaleInput | undefined {
@@ -25,4 +27,10 @@ export function paidInsteadBy(item: QueueItem, method: MoneyMethod): Record<stri
     paidBy('credit', sale.payments) > 0 ? sale.payments.filter((line) => line.method !== 'credit') : [];
   const lines: PaymentLine[] = [...kept, { method, amount: changeableAmount(item) }];
   return { payments: lines.map((line) => ({ ...line, amount: moneyText(line.amount) })) };
+}
+
+/** Tills are shared, so an item's contents are only for its maker and the managers of its store. */
+export function mayRead({ id, role, storeIds }: StaffUser, item: QueueItem): boolean {
+  if (item.makerId === id || can(role, 'useEveryStore')) return true;
+  return can(role, 'settleQueue') && storeIds.includes(item.storeId);
 }
