@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import type { ShopSettings } from '@/domain/contract/sync';
 import { useReplica } from '@/stores/replica';
 
@@ -6,4 +7,9 @@ const NONE: ShopSettings['categories'] = [];
 /** From the till's own copy, in name order. */
 export function useCategories(): ShopSettings['categories'] {
   return useReplica((state) => state.settings?.categories ?? NONE);
+}
+
+export function useCategoryNames(): ReadonlyMap<string | null, string> {
+  const categories = useCategories();
+  return useMemo(() => new Map(categories.map(({ id, name }) => [id, name])), [categories]);
 }

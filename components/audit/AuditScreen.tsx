@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { ChipRow } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
-import { Empty, LoadFailure, Loading } from '@/components/ui/Placeholders';
+import { Empty, Pending } from '@/components/ui/Placeholders';
 import { StaleMarker } from '@/components/ui/StaleMarker';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { AUDITED_ENTITIES, type AuditedEntity } from '@/domain/contract/audit';
@@ -34,7 +34,7 @@ export function AuditScreen(): ReactElement {
       actions={<IconButton icon="refresh" look="inset" label={t('refresh')} onPress={refresh} />}
     >
       <ChipRow label={t('show')} options={options} value={entity} onChange={setEntity} />
-      {staleSince !== undefined && <StaleMarker since={staleSince} onRetry={refresh} />}
+      <StaleMarker since={staleSince} onRetry={refresh} />
       {data && (
         <VirtualList
           key={entity}
@@ -45,7 +45,7 @@ export function AuditScreen(): ReactElement {
           empty={<Empty icon="shield-checkmark-outline" title={t('empty')} message={t('emptyHint')} />}
         />
       )}
-      {!data && (error ? <LoadFailure error={error} onRetry={refresh} /> : <Loading />)}
+      {!data && <Pending error={error} onRetry={refresh} />}
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { confirm } from '@/components/ui/confirm';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
-import { Empty, LoadFailure, Loading } from '@/components/ui/Placeholders';
+import { Empty, Pending } from '@/components/ui/Placeholders';
 import { StaleMarker } from '@/components/ui/StaleMarker';
 import { toast } from '@/components/ui/Toast';
 import { VirtualList } from '@/components/ui/VirtualList';
@@ -81,7 +81,7 @@ export function CategoriesScreen(): ReactElement {
       width="form"
       actions={<Button {...add} size="small" label={common('add')} spokenLabel={add.label} />}
     >
-      {staleSince !== undefined && <StaleMarker since={staleSince} onRetry={refresh} />}
+      <StaleMarker since={staleSince} onRetry={refresh} />
       {data ? (
         <VirtualList
           items={data}
@@ -98,10 +98,8 @@ export function CategoriesScreen(): ReactElement {
             />
           }
         />
-      ) : error ? (
-        <LoadFailure error={error} onRetry={refresh} />
       ) : (
-        <Loading />
+        <Pending error={error} onRetry={refresh} />
       )}
       {editing && <CategoryDialog category={editing.category} onClose={() => setEditing(undefined)} />}
     </Screen>

@@ -4,7 +4,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Card } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/FactRow';
 import { IconButton } from '@/components/ui/IconButton';
-import { LoadFailure, Loading } from '@/components/ui/Placeholders';
+import { Pending } from '@/components/ui/Placeholders';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useServerData } from '@/hooks/useServerData';
 import { useStrings } from '@/hooks/useStrings';
@@ -30,7 +30,7 @@ export function CustomerScreen(): ReactElement {
 
   return (
     <Screen title={common('customer')} back="/customers" width="form" onRefresh={refresh}>
-      {!customer && (error ? <LoadFailure error={error} onRetry={refresh} /> : <Loading />)}
+      {!customer && <Pending error={error} onRetry={refresh} />}
       {customer && (
         <>
           <Card>

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { ChipRow } from '@/components/ui/Chip';
 import { DataTable, type TableColumn } from '@/components/ui/DataTable';
 import { FactRow } from '@/components/ui/FactRow';
-import { Empty, LoadFailure, Loading } from '@/components/ui/Placeholders';
+import { Empty, Pending } from '@/components/ui/Placeholders';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { TitleCell } from '@/components/ui/TitleCell';
 import { customerSearchText } from '@/domain/customers';
@@ -89,7 +89,7 @@ export function CustomersScreen(): ReactElement {
   ];
 
   let empty = <Empty icon="search" title={t('noMatch')} message={t('noMatchHint')} />;
-  if (!ready) empty = failure ? <LoadFailure error={failure} onRetry={till.replica.pull} /> : <Loading />;
+  if (!ready) empty = <Pending error={failure} onRetry={till.replica.pull} />;
   else if (customers.length === 0) {
     const action = mayEdit ? { label: t('newCustomer'), onPress: addCustomer } : undefined;
     empty = (

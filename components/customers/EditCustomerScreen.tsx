@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { goBack } from '@/components/layout/ScreenHeader';
-import { LoadFailure, Loading } from '@/components/ui/Placeholders';
+import { Pending } from '@/components/ui/Placeholders';
 import type { Customer, CustomerInput } from '@/domain/contract/customers';
 import { useServerData } from '@/hooks/useServerData';
 import { useStrings } from '@/hooks/useStrings';
@@ -42,5 +42,9 @@ export function EditCustomerScreen(): ReactElement {
   const { data, error, refresh } = useServerData(['customer', id], () => fetchCustomer(id));
   const header = { title: t('editCustomer'), back: `/customers/${id}` };
   if (data) return <EditForm customer={data} {...header} />;
-  return <Screen {...header}>{error ? <LoadFailure error={error} onRetry={refresh} /> : <Loading />}</Screen>;
+  return (
+    <Screen {...header}>
+      <Pending error={error} onRetry={refresh} />
+    </Screen>
+  );
 }

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { Empty, LoadFailure, Loading } from '@/components/ui/Placeholders';
+import { Empty, Pending } from '@/components/ui/Placeholders';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { StaleMarker } from '@/components/ui/StaleMarker';
 import type { LedgerEntry } from '@/domain/contract/customers';
@@ -81,7 +81,7 @@ export function Ledger({ customerId }: { customerId: string }): ReactElement {
   return (
     <>
       <SectionTitle title={t('ledger')} />
-      {staleSince !== undefined && <StaleMarker since={staleSince} onRetry={refresh} />}
+      <StaleMarker since={staleSince} onRetry={refresh} />
       {waiting > 0 && (
         <Notice
           kind="warning"
@@ -90,7 +90,7 @@ export function Ledger({ customerId }: { customerId: string }): ReactElement {
         />
       )}
       <Card flush>
-        {!data && (error ? <LoadFailure error={error} onRetry={refresh} /> : <Loading />)}
+        {!data && <Pending error={error} onRetry={refresh} />}
         {data?.length === 0 && (
           <Empty compact icon="book-outline" title={t('ledgerEmpty')} message={t('ledgerEmptyHint')} />
         )}

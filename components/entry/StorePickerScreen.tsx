@@ -5,7 +5,7 @@ import { EntryScreen } from '@/components/layout/EntryScreen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Flex';
-import { Empty, LoadFailure, Loading } from '@/components/ui/Placeholders';
+import { Empty, Pending } from '@/components/ui/Placeholders';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { StaleMarker } from '@/components/ui/StaleMarker';
 import { useServerData } from '@/hooks/useServerData';
@@ -30,10 +30,15 @@ function StoreOptions(): ReactElement {
   const onThisTill = useReplica((replica) => replica.settings?.stores);
   const stores = (data ?? onThisTill)?.filter((store) => store.active);
 
-  if (!stores) return <Card>{error ? <LoadFailure error={error} onRetry={refresh} /> : <Loading />}</Card>;
+  if (!stores)
+    return (
+      <Card>
+        <Pending error={error} onRetry={refresh} />
+      </Card>
+    );
   return (
     <Column>
-      {staleSince !== undefined && <StaleMarker since={staleSince} onRetry={refresh} />}
+      <StaleMarker since={staleSince} onRetry={refresh} />
       {stores.length > 0 ? (
         <SectionTitle title={t('stores', { count: stores.length })} />
       ) : (

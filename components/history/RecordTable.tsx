@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { DataTable, type TableColumn } from '@/components/ui/DataTable';
 import { Row } from '@/components/ui/Flex';
-import { LoadFailure, Loading } from '@/components/ui/Placeholders';
+import { Pending } from '@/components/ui/Placeholders';
 import { StaleMarker } from '@/components/ui/StaleMarker';
 import { TitleCell } from '@/components/ui/TitleCell';
 import type { HistoryItem } from '@/domain/contract/history';
@@ -69,11 +69,11 @@ export function RecordTable({ stored, waiting, empty, showStore }: Props): React
     else if (record.saleId) router.push(`/history/${record.saleId}`);
     else setShown(record);
   };
-  const missing = stored.error ? <LoadFailure error={stored.error} onRetry={stored.refresh} /> : <Loading />;
+  const missing = <Pending error={stored.error} onRetry={stored.refresh} />;
 
   return (
     <>
-      {stored.staleSince !== undefined && <StaleMarker since={stored.staleSince} onRetry={stored.refresh} />}
+      <StaleMarker since={stored.staleSince} onRetry={stored.refresh} />
       <DataTable<ListedRecord>
         items={[...waiting, ...(stored.data ?? [])]}
         keyOf={(record) => record.id}

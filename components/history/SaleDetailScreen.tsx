@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/FactRow';
 import { Column, Row } from '@/components/ui/Flex';
-import { LoadFailure, Loading } from '@/components/ui/Placeholders';
+import { Pending } from '@/components/ui/Placeholders';
 import { StaleMarker } from '@/components/ui/StaleMarker';
 import type { Refund, SaleDetail } from '@/domain/contract/history';
 import { everythingLeft } from '@/domain/refunds';
@@ -103,8 +103,8 @@ export function SaleDetailScreen(): ReactElement {
       onRefresh={refresh}
       footer={refundable && <RefundButtons sale={sale} onChoose={setRefunding} />}
     >
-      {staleSince !== undefined && <StaleMarker since={staleSince} onRetry={refresh} />}
-      {!sale && (error ? <LoadFailure error={error} onRetry={refresh} /> : <Loading />)}
+      <StaleMarker since={staleSince} onRetry={refresh} />
+      {!sale && <Pending error={error} onRetry={refresh} />}
       {sale && (
         <>
           <SaleFacts sale={sale} />

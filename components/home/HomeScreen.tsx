@@ -78,9 +78,7 @@ export function HomeScreen(): ReactElement {
       hero={<HomeHero takings={takings} />}
       onRefresh={() => Promise.all([takings.refresh(), till.replica.pull()])}
     >
-      {takings.staleSince !== undefined && (
-        <StaleMarker since={takings.staleSince} onRetry={takings.refresh} />
-      )}
+      <StaleMarker since={takings.staleSince} onRetry={takings.refresh} />
       {firstRun ? <FirstSteps /> : <HomeFigures takings={takings} stock={ready ? stock : undefined} />}
       <Shortcuts />
     </Screen>

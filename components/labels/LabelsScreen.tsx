@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { LoadFailure, Loading } from '@/components/ui/Placeholders';
+import { Pending } from '@/components/ui/Placeholders';
 import { toast } from '@/components/ui/Toast';
 import { usePrint } from '@/components/ui/usePrint';
 import { labelDocument } from '@/domain/labels/document';
@@ -94,10 +94,8 @@ export function LabelsScreen(): ReactElement {
             <PaperCard paperId={paperId} runs={tooMany ? [] : runs} />
           </View>
         </View>
-      ) : failure ? (
-        <LoadFailure error={failure} />
       ) : (
-        <Loading />
+        <Pending error={failure} />
       )}
     </Screen>
   );

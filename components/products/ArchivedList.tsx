@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Empty, LoadFailure, Loading } from '@/components/ui/Placeholders';
+import { Empty, Pending } from '@/components/ui/Placeholders';
 import { StaleMarker } from '@/components/ui/StaleMarker';
 import { useServerList } from '@/hooks/useServerData';
 import { useStrings } from '@/hooks/useStrings';
@@ -15,7 +15,7 @@ export function ArchivedList({ query, categoryId }: ListFilters): ReactElement {
     (cursor) => fetchProducts({ archived: true, q: query, categoryId, cursor }),
     { live: false },
   );
-  if (!data) return error ? <LoadFailure error={error} onRetry={refresh} /> : <Loading />;
+  if (!data) return <Pending error={error} onRetry={refresh} />;
   const empty =
     query || categoryId ? (
       <Empty icon="search" title={t('noMatch')} message={t('noMatchHint')} />
@@ -24,7 +24,7 @@ export function ArchivedList({ query, categoryId }: ListFilters): ReactElement {
     );
   return (
     <>
-      {staleSince !== undefined && <StaleMarker since={staleSince} onRetry={refresh} />}
+      <StaleMarker since={staleSince} onRetry={refresh} />
       <ProductTable items={data} onLoadMore={loadMore} empty={empty} />
     </>
   );

@@ -6,7 +6,7 @@ import { goBack } from '@/components/layout/ScreenHeader';
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
 import { Notice } from '@/components/ui/Notice';
-import { LoadFailure, Loading } from '@/components/ui/Placeholders';
+import { Pending } from '@/components/ui/Placeholders';
 import { toast } from '@/components/ui/Toast';
 import type { Product } from '@/domain/contract/products';
 import { changedFields, formValuesOf, type ProductFormValues } from '@/domain/product-form';
@@ -89,7 +89,7 @@ export function EditProductScreen(): ReactElement {
   if (product?.id === id) return <EditProductForm key={id} product={product} />;
   return (
     <Screen title={t('editTitle')} back="/products">
-      {error ? <LoadFailure error={error} onRetry={refresh} /> : <Loading />}
+      <Pending error={error} onRetry={refresh} />
     </Screen>
   );
 }

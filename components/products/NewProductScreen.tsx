@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { FormQuantity } from '@/components/form/fields';
 import { Screen } from '@/components/layout/Screen';
 import { goBack } from '@/components/layout/ScreenHeader';
-import { LoadFailure, Loading } from '@/components/ui/Placeholders';
+import { Pending } from '@/components/ui/Placeholders';
 import type { ShopSettings } from '@/domain/contract/sync';
 import { BLANK_PRODUCT, fieldsOf, lastingCode } from '@/domain/product-form';
 import { useClientRef } from '@/hooks/useClientRef';
@@ -74,7 +74,7 @@ export function NewProductScreen(): ReactElement {
   if (settings) return <NewProductForm settings={settings} />;
   return (
     <Screen title={t('newTitle')} back="/products">
-      {failure ? <LoadFailure error={failure} onRetry={till.replica.pull} /> : <Loading />}
+      <Pending error={failure} onRetry={till.replica.pull} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { StaleCopy } from '@/components/queue/StaleCopy';
-import { Empty, LoadFailure, Loading } from '@/components/ui/Placeholders';
+import { Empty, Pending } from '@/components/ui/Placeholders';
 import { Text } from '@/components/ui/Text';
 import type { Catalogue, TillProduct } from '@/domain/catalogue';
 import { useFormat } from '@/hooks/useFormat';
@@ -66,7 +66,7 @@ export function OnSaleList({ query, categoryId }: ListFilters): ReactElement {
     [catalogue, revision, query, categoryId],
   );
 
-  if (!ready) return failure ? <LoadFailure error={failure} onRetry={till.replica.pull} /> : <Loading />;
+  if (!ready) return <Pending error={failure} onRetry={till.replica.pull} />;
   return (
     <>
       <StaleCopy />

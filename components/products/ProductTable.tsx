@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { levelTone, StockBadge } from '@/components/stock/StockBadge';
-import { useCategoryNames } from '@/components/stock/useCategoryNames';
 import { Badge } from '@/components/ui/Badge';
 import { DataTable, type TableColumn } from '@/components/ui/DataTable';
 import { Row } from '@/components/ui/Flex';
@@ -11,6 +10,7 @@ import type { VirtualListProps } from '@/components/ui/VirtualList';
 import type { TillProduct } from '@/domain/catalogue';
 import type { Milli } from '@/domain/quantity';
 import { stockStatus } from '@/domain/stock';
+import { useCategoryNames } from '@/hooks/useCategories';
 import { useFormat } from '@/hooks/useFormat';
 import { useStrings } from '@/hooks/useStrings';
 import { commonStrings } from '@/locales/common';

@@ -4,7 +4,7 @@ import { Screen } from '@/components/layout/Screen';
 import { useWording } from '@/components/summary/useWording';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { Empty, LoadFailure, Loading } from '@/components/ui/Placeholders';
+import { Empty, Pending } from '@/components/ui/Placeholders';
 import { useServerData } from '@/hooks/useServerData';
 import { useStrings } from '@/hooks/useStrings';
 import { registerCloseStrings } from '@/locales/register-close';
@@ -42,7 +42,7 @@ export function CloseRegisterScreen(): ReactElement {
   return (
     <Screen title={t('title')} back="/" width="form">
       {!online && <Notice kind="error" message={t('offline')} />}
-      {!data && (error ? <LoadFailure error={error} onRetry={refresh} /> : <Loading />)}
+      {!data && <Pending error={error} onRetry={refresh} />}
       {data && (
         <>
           <Empty icon="lock-closed-outline" title={t('closed')} message={closedBy ?? undefined} />

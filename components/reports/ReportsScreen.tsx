@@ -10,7 +10,7 @@ import { Grid } from '@/components/ui/Grid';
 import { Hero } from '@/components/ui/Hero';
 import { IconButton } from '@/components/ui/IconButton';
 import { PeriodChips } from '@/components/ui/PeriodChips';
-import { Empty, LoadFailure, Loading } from '@/components/ui/Placeholders';
+import { Empty, Pending } from '@/components/ui/Placeholders';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Select } from '@/components/ui/Select';
 import { StaleMarker } from '@/components/ui/StaleMarker';
@@ -160,13 +160,11 @@ export function ReportsScreen(): ReactElement {
         />
       </Row>
       <PeriodChips {...period} />
-      {staleSince !== undefined && <StaleMarker since={staleSince} onRetry={refresh} />}
+      <StaleMarker since={staleSince} onRetry={refresh} />
       {data && view ? (
         <Findings name={name} report={data} view={view} period={period.value} words={words} />
-      ) : error ? (
-        <LoadFailure error={error} onRetry={refresh} />
       ) : (
-        <Loading />
+        <Pending error={error} onRetry={refresh} />
       )}
     </Screen>
   );

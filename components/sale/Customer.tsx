@@ -5,6 +5,7 @@ import { ChoiceSheet } from '@/components/ui/Select';
 import type { Format } from '@/domain/format';
 import type { Minor } from '@/domain/money';
 import { fold } from '@/domain/search';
+import { joinWords } from '@/domain/words';
 import { useFormat } from '@/hooks/useFormat';
 import { useStrings } from '@/hooks/useStrings';
 import { commonStrings } from '@/locales/common';
@@ -27,7 +28,7 @@ function useCartCustomer(): TillCustomer | undefined {
 function accountText({ creditLimit, phone }: TillCustomer, balance: Minor, format: Format): string {
   const t = translator(saleStrings, format.language);
   const limit = creditLimit !== null && t('limit', { amount: format.money(creditLimit) });
-  return [t('balance', { amount: format.money(balance) }), limit, phone].filter(Boolean).join(' · ');
+  return joinWords(t('balance', { amount: format.money(balance) }), limit, phone);
 }
 
 export function CustomerChip({ disabled }: { disabled: boolean }): ReactElement {

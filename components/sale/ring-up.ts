@@ -1,11 +1,9 @@
 import { toast } from '@/components/ui/Toast';
 import { addProduct, quantityInCart } from '@/domain/cart';
 import type { ScanMatch, TillProduct } from '@/domain/catalogue';
-import { scale } from '@/domain/fixed-point';
-import { ONE, type Milli } from '@/domain/quantity';
+import { quantityScanned } from '@/domain/scan/quantity';
 import { RepeatWindow } from '@/domain/scan/repeats';
 import type { Scan } from '@/domain/scan/scan';
-import { readQuantity } from '@/domain/typed-number';
 import { saleStrings } from '@/locales/sale';
 import { translator } from '@/locales/translate';
 import { till } from '@/services/device';
@@ -26,18 +24,11 @@ carts.state.subscribe(({ cart, parked }, before) => {
   useSelling.setState({ repeatedId: undefined });
 });
 
-/** Undefined when the cashier has to be asked. */
-function quantityOf({ product, weight }: ScanMatch, times: string | undefined): Milli | undefined {
-  if (weight) return times ? scale(weight, readQuantity(times, 'piece'), ONE) : weight;
-  if (times) return readQuantity(times, product.unit);
-  return product.unit === 'piece' ? ONE : undefined;
-}
-
 /** Adds the product, or asks for its weight or price. `times` is the `3` of `3*`. False if it was refused. */
 export function ringUp(match: ScanMatch, times?: string): boolean {
   const { product } = match;
   try {
-    const quantity = quantityOf(match, times);
+    const quantity = quantityScanned(match, times);
     if (quantity !== undefined && !product.askPrice) {
       carts.edit((cart) => addProduct(cart, product, quantity));
       useSelling.setState({ repeatedId: undefined });

@@ -7,7 +7,7 @@ import { ThemeSwitch } from '@/components/layout/ThemeSwitch';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Grid } from '@/components/ui/Grid';
-import { LoadFailure, Loading } from '@/components/ui/Placeholders';
+import { Pending } from '@/components/ui/Placeholders';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useStrings } from '@/hooks/useStrings';
 import { commonStrings } from '@/locales/common';
@@ -23,7 +23,7 @@ function Administration(): ReactElement {
   const settings = useReplica((replica) => replica.settings);
   const failure = useReplica((replica) => replica.failure);
   const managesStores = useCan('manageStores');
-  if (!settings) return failure ? <LoadFailure error={failure} onRetry={till.retryNow} /> : <Loading />;
+  if (!settings) return <Pending error={failure} onRetry={till.retryNow} />;
   return (
     <>
       <StaleCopy />

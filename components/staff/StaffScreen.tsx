@@ -3,7 +3,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { DataTable, type TableColumn } from '@/components/ui/DataTable';
-import { Empty, LoadFailure, Loading } from '@/components/ui/Placeholders';
+import { Empty, Pending } from '@/components/ui/Placeholders';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { StaleMarker } from '@/components/ui/StaleMarker';
 import { TitleCell } from '@/components/ui/TitleCell';
@@ -98,9 +98,9 @@ export function StaffScreen(): ReactElement {
       }
     >
       <SearchBox label={t('search')} value={query} onChangeText={setQuery} />
-      {staleSince !== undefined && <StaleMarker since={staleSince} onRetry={refresh} />}
+      <StaleMarker since={staleSince} onRetry={refresh} />
       {matches && <StaffTable staff={matches} stores={stores} onOpen={({ id }) => setOpenId(id)} />}
-      {!matches && (error ? <LoadFailure error={error} onRetry={refresh} /> : <Loading />)}
+      {!matches && <Pending error={error} onRetry={refresh} />}
       {openId && (
         <StaffSheet
           member={data?.find(({ id }) => id === openId)}

@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { Empty, LoadFailure, Loading } from '@/components/ui/Placeholders';
+import { Empty, Pending } from '@/components/ui/Placeholders';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import type { ListedMovement } from '@/domain/contract/stock';
@@ -88,7 +88,7 @@ export function Movements({
     <>
       <SectionTitle title={t('movements')} />
       <Card flush>
-        {!data && (error ? <LoadFailure error={error} onRetry={refresh} /> : <Loading />)}
+        {!data && <Pending error={error} onRetry={refresh} />}
         {data?.length === 0 && (
           <Empty icon="swap-vertical-outline" title={t('noMovements')} message={t('noMovementsHint')} />
         )}

@@ -5,6 +5,7 @@ import type { CsvRows } from '@/domain/csv';
 import { dayOf } from '@/domain/day';
 import { amountFor } from '@/domain/money';
 import { RATE_DAYS } from '@/domain/restock';
+import { useCategoryNames } from '@/hooks/useCategories';
 import { useFormat } from '@/hooks/useFormat';
 import { useStrings } from '@/hooks/useStrings';
 import { commonStrings } from '@/locales/common';
@@ -13,7 +14,6 @@ import { fetchToOrder } from '@/repositories/stock';
 import { till } from '@/services/device';
 import { useStoreId } from '@/stores/account';
 import { isInCategory } from './useStockFilter';
-import { useCategoryNames } from './useCategoryNames';
 
 /** Exports the category's critical and out-of-stock products, each with a suggested quantity. */
 export function OrderListButton({ category }: { category: string }): ReactElement {

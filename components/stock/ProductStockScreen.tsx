@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
-import { LoadFailure, Loading } from '@/components/ui/Placeholders';
+import { Pending } from '@/components/ui/Placeholders';
 import { StaleMarker } from '@/components/ui/StaleMarker';
 import { stockStatus, type AdjustmentReason } from '@/domain/stock';
 import { useFormat } from '@/hooks/useFormat';
@@ -55,7 +55,7 @@ function ProductStock({ product }: { product: StockedProduct }): ReactElement {
   const movements = <Movements product={product} storeId={storeId} />;
   return (
     <>
-      {trend.staleSince !== undefined && <StaleMarker since={trend.staleSince} onRetry={till.retryNow} />}
+      <StaleMarker since={trend.staleSince} onRetry={till.retryNow} />
       {waiting > 0 && (
         <Notice
           kind="warning"
@@ -119,13 +119,7 @@ export function ProductStockScreen(): ReactElement {
         )
       }
     >
-      {product ? (
-        <ProductStock product={product} />
-      ) : error ? (
-        <LoadFailure error={error} onRetry={refresh} />
-      ) : (
-        <Loading />
-      )}
+      {product ? <ProductStock product={product} /> : <Pending error={error} onRetry={refresh} />}
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { SearchBox } from '@/components/ui/SearchBox';
 import { Select } from '@/components/ui/Select';
 import type { Scan } from '@/domain/scan/scan';
 import { STOCK_TABS, type StockTabs } from '@/domain/stock-listing';
+import { useCategories } from '@/hooks/useCategories';
 import { useFormat } from '@/hooks/useFormat';
 import { useScanner } from '@/hooks/useScanner';
 import { useStrings } from '@/hooks/useStrings';
@@ -15,7 +16,6 @@ import { stockStrings } from '@/locales/stock';
 import { lookUpScan } from '@/services/scanner/look-up';
 import { signalScan } from '@/services/scanner/signal';
 import { useCan } from '@/stores/account';
-import { useReplica } from '@/stores/replica';
 import { useLayout } from '@/theme';
 import { OrderListButton } from './OrderListButton';
 import { ANY_CATEGORY, NO_CATEGORY, ORDER_NAMES, type StockFilter } from './useStockFilter';
@@ -31,7 +31,7 @@ export function StockFilters({ filter, onChange, tabs }: StockListProps): ReactE
   const common = useStrings(commonStrings);
   const format = useFormat();
   const { wide } = useLayout();
-  const categories = useReplica((state) => state.settings?.categories) ?? [];
+  const categories = useCategories();
   const mayOrder = useCan('viewCosts');
 
   const showScanned = (scan: Scan) => {

@@ -3,7 +3,7 @@ import { Screen } from '@/components/layout/Screen';
 import { StaleCopy } from '@/components/queue/StaleCopy';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Flex';
-import { LoadFailure, Loading } from '@/components/ui/Placeholders';
+import { Pending } from '@/components/ui/Placeholders';
 import { useStrings } from '@/hooks/useStrings';
 import { commonStrings } from '@/locales/common';
 import { stockStrings } from '@/locales/stock';
@@ -55,13 +55,7 @@ export function StockScreen(): ReactElement {
       }
     >
       <StaleCopy />
-      {ready ? (
-        <StockList />
-      ) : failure ? (
-        <LoadFailure error={failure} onRetry={till.retryNow} />
-      ) : (
-        <Loading />
-      )}
+      {ready ? <StockList /> : <Pending error={failure} onRetry={till.retryNow} />}
     </Screen>
   );
 }

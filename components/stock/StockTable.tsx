@@ -5,6 +5,8 @@ import { Empty } from '@/components/ui/Placeholders';
 import { TitleCell } from '@/components/ui/TitleCell';
 import type { TillProduct } from '@/domain/catalogue';
 import { stockStatus } from '@/domain/stock';
+import { joinWords } from '@/domain/words';
+import { useCategoryNames } from '@/hooks/useCategories';
 import { useFormat } from '@/hooks/useFormat';
 import { useStrings } from '@/hooks/useStrings';
 import { commonStrings } from '@/locales/common';
@@ -14,7 +16,6 @@ import { useCan } from '@/stores/account';
 import { useReplica } from '@/stores/replica';
 import { levelTone, StockBadge } from './StockBadge';
 import type { StockListProps } from './StockFilters';
-import { useCategoryNames } from './useCategoryNames';
 import { ANY_CATEGORY, ORDER_NAMES, ORDERS } from './useStockFilter';
 
 const { levelOf, unsyncedSalesOf } = till.replica;
@@ -122,9 +123,7 @@ export function StockTable(props: StockListProps): ReactElement {
       phoneRow={(product) => ({
         icon: 'cube-outline',
         title: product.name,
-        subtitle: [categoryNames.get(product.categoryId), waiting(product) || criticalAt(product)]
-          .filter(Boolean)
-          .join(' · '),
+        subtitle: joinWords(categoryNames.get(product.categoryId), waiting(product) || criticalAt(product)),
         value: level(product),
         valueTone: levelTone(levelOf(product.id)),
         detail: badge(product),

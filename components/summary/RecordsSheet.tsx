@@ -5,7 +5,7 @@ import { Sheet } from '@/components/ui/Dialog';
 import { FactRow } from '@/components/ui/FactRow';
 import { Column } from '@/components/ui/Flex';
 import { ListRow } from '@/components/ui/ListRow';
-import { Empty, LoadFailure, Loading } from '@/components/ui/Placeholders';
+import { Empty, Pending } from '@/components/ui/Placeholders';
 import { StaleMarker } from '@/components/ui/StaleMarker';
 import { VirtualList } from '@/components/ui/VirtualList';
 import type { FigureQuery, FigureRecord } from '@/domain/contract/summary';
@@ -70,14 +70,14 @@ function RecordRow({
 function RecordList({ query, ...row }: ListProps): ReactElement {
   const { t } = useWording();
   const list = useServerList(['figure-records', query], (cursor) => fetchFigureRecords(query, cursor));
-  if (!list.data) return list.error ? <LoadFailure error={list.error} onRetry={list.refresh} /> : <Loading />;
+  if (!list.data) return <Pending error={list.error} onRetry={list.refresh} />;
   return (
     <VirtualList
       bare
       items={list.data}
       keyOf={(record) => record.id}
       renderRow={(record) => <RecordRow record={record} {...row} />}
-      header={list.staleSince ? <StaleMarker since={list.staleSince} onRetry={list.refresh} /> : undefined}
+      header={<StaleMarker since={list.staleSince} onRetry={list.refresh} />}
       empty={<Empty compact icon="receipt-outline" title={t('noRecords')} />}
       onLoadMore={list.hasMore ? list.loadMore : undefined}
     />

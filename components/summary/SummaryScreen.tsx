@@ -4,7 +4,7 @@ import { ALL_STORES, StoreChip } from '@/components/account/StoreChip';
 import { Screen } from '@/components/layout/Screen';
 import { Chip, ChipStrip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
-import { LoadFailure, Loading } from '@/components/ui/Placeholders';
+import { Pending } from '@/components/ui/Placeholders';
 import { StaleMarker } from '@/components/ui/StaleMarker';
 import * as field from '@/domain/contract/fields';
 import { dayOf, type Day } from '@/domain/day';
@@ -67,7 +67,7 @@ export function SummaryScreen(): ReactElement {
       }
       onRefresh={refresh}
     >
-      {staleSince ? <StaleMarker since={staleSince} onRetry={refresh} /> : null}
+      <StaleMarker since={staleSince} onRetry={refresh} />
       {waiting > 0 && <Notice kind="warning" message={t('waiting', { count: waiting })} />}
       {(!wide || stores.length > 1 || mayClose) && (
         <ChipStrip>
@@ -93,13 +93,7 @@ export function SummaryScreen(): ReactElement {
           onPress={() => showDay(eveningBefore)}
         />
       )}
-      {data ? (
-        <Figures key={date + storeId} summary={data} />
-      ) : error ? (
-        <LoadFailure error={error} onRetry={refresh} />
-      ) : (
-        <Loading />
-      )}
+      {data ? <Figures key={date + storeId} summary={data} /> : <Pending error={error} onRetry={refresh} />}
     </Screen>
   );
 }

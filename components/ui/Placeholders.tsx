@@ -55,11 +55,10 @@ export function Empty({ icon, accent, title, message, action, compact, testID }:
 
 interface FailureProps {
   error: unknown;
-  title?: string;
   onRetry?: () => void;
 }
 
-export function LoadFailure({ error, title, onRetry }: FailureProps): ReactElement {
+export function LoadFailure({ error, onRetry }: FailureProps): ReactElement {
   const t = useStrings(kitStrings);
   const common = useStrings(commonStrings);
   const offline = isUnreachable(error);
@@ -67,11 +66,16 @@ export function LoadFailure({ error, title, onRetry }: FailureProps): ReactEleme
     <Empty
       icon={offline ? 'cloud-offline-outline' : 'alert-circle-outline'}
       accent={offline ? 'amber' : 'red'}
-      title={title ?? t('loadFailed')}
+      title={t('loadFailed')}
       message={explain(error, useLanguage())}
       action={onRetry && { label: common('retry'), icon: 'refresh', onPress: onRetry }}
     />
   );
+}
+
+/** Stands in for a read that has no data yet: it is loading, unless it has failed. */
+export function Pending({ error, onRetry }: FailureProps): ReactElement {
+  return error ? <LoadFailure error={error} onRetry={onRetry} /> : <Loading />;
 }
 
 const styles = StyleSheet.create({

@@ -6,21 +6,22 @@ import { kitStrings } from '@/locales/kit';
 import { Notice } from './Notice';
 
 interface Props {
-  /** When the shown copy was fetched. */
-  since?: string | number;
-  onRetry?: () => void;
+  /** When the shown copy was fetched. Nothing is shown without it. */
+  since: number | undefined;
+  onRetry: () => void;
 }
 
-export function StaleMarker({ since, onRetry }: Props): ReactElement {
+export function StaleMarker({ since, onRetry }: Props): ReactElement | null {
   const t = useStrings(kitStrings);
   const common = useStrings(commonStrings);
   const when = useWhen();
+  if (since === undefined) return null;
   return (
     <Notice
       kind="warning"
       icon="time-outline"
-      message={since ? t('stale', { when: when(since) }) : t('staleUndated')}
-      action={onRetry && { label: common('retry'), onPress: onRetry }}
+      message={t('stale', { when: when(since) })}
+      action={{ label: common('retry'), onPress: onRetry }}
       testID="stale"
     />
   );

@@ -5,7 +5,7 @@ import { Sheet } from '@/components/ui/Dialog';
 import { FactRow } from '@/components/ui/FactRow';
 import { Column, Rule } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
-import { Empty, LoadFailure, Loading } from '@/components/ui/Placeholders';
+import { Empty, Pending } from '@/components/ui/Placeholders';
 import { TextField } from '@/components/ui/TextField';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { LIMITS } from '@/domain/limits';
@@ -60,7 +60,7 @@ export function ReviewDialog({ slot, sheet, saver, onClose }: Props): ReactEleme
       return (
         <Empty icon="cloud-offline-outline" accent="amber" title={t('needsServer')} message={t('offline')} />
       );
-    return error ? <LoadFailure error={error} onRetry={refresh} /> : <Loading />;
+    return <Pending error={error} onRetry={refresh} />;
   };
   return (
     <Sheet

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
-import { LoadFailure, Loading } from '@/components/ui/Placeholders';
+import { Pending } from '@/components/ui/Placeholders';
 import { explain } from '@/domain/refusal';
 import type { SheetKind, StockSheet } from '@/domain/stock-sheet';
 import { useStrings } from '@/hooks/useStrings';
@@ -102,7 +102,7 @@ export function SheetScreen({ kind }: { kind: SheetKind }): ReactElement {
   };
   return (
     <Screen title={t(`title.${kind}`)} back="/stock">
-      {error ? <LoadFailure error={error} onRetry={retry} /> : <Loading />}
+      <Pending error={error} onRetry={retry} />
     </Screen>
   );
 }
