@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
-import { ChipRow } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { MoneyField, QuantityField, type NumberFieldProps } from '@/components/ui/NumberField';
@@ -67,13 +66,13 @@ export function FormChoice<Values extends FieldValues, Value>({
   name,
   look = 'segments',
   ...rest
-}: Props<Values, SelectProps<Value> & { look?: 'segments' | 'chips' | 'select' }>): ReactElement {
+}: Props<Values, SelectProps<Value> & { look?: 'segments' | 'select' }>): ReactElement {
   const { value, onChange, error } = useBinding<Value, Values>({ form, name });
   if (look === 'select') return <Select {...rest} value={value} onChange={onChange} error={error} />;
   const choice = { label: rest.label, options: rest.options, testID: rest.testID, value, onChange };
   return (
     <Field {...rest} error={error}>
-      {look === 'chips' ? <ChipRow wrap {...choice} /> : <SegmentBar {...choice} />}
+      <SegmentBar {...choice} />
     </Field>
   );
 }

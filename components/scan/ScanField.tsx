@@ -1,6 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useImperativeHandle, useLayoutEffect, useRef, useState, type ReactElement, type Ref } from 'react';
-import type { TextInput } from 'react-native';
+import { useImperativeHandle, useLayoutEffect, useState, type ReactElement, type Ref } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchBox } from '@/components/ui/SearchBox';
 import type { TextFieldProps } from '@/components/ui/TextField';
@@ -12,7 +11,6 @@ import { ScanFieldText } from '@/services/scanner/field-text';
 import { foldCamera, useCameraStrip } from '@/stores/camera';
 
 export interface ScanFieldHandle {
-  focus(): void;
   /** Empties the field and returns the `3` of any `3*` in it. Call it when a result or a quick key is picked. */
   clear(): string | undefined;
 }
@@ -31,7 +29,6 @@ interface Props extends Pick<TextFieldProps, 'testID' | 'style' | 'trailing' | '
  */
 export function ScanField({ label, onSearch, trailing, ref, ...field }: Props): ReactElement {
   const t = useStrings(scanStrings);
-  const input = useRef<TextInput>(null);
   const [shown, show] = useState('');
   const [entry] = useState(() => new ScanFieldText(show));
   const inFront = useIsFocused();
@@ -42,7 +39,6 @@ export function ScanField({ label, onSearch, trailing, ref, ...field }: Props): 
   useImperativeHandle(
     ref,
     () => ({
-      focus: () => input.current?.focus(),
       clear() {
         const { times } = splitTimes(entry.text());
         entry.clear();
@@ -55,7 +51,6 @@ export function ScanField({ label, onSearch, trailing, ref, ...field }: Props): 
   return (
     <SearchBox
       {...field}
-      ref={input}
       keys="scan"
       keyHint="F2"
       label={label ?? t('field')}

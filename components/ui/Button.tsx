@@ -15,8 +15,6 @@ export interface ButtonProps {
   look?: ButtonLook;
   size?: 'small' | 'medium' | 'large';
   icon?: IconName;
-  /** A figure at the far end, as in "Pay ₺284.93". */
-  amount?: string;
   keyHint?: string;
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
@@ -43,7 +41,6 @@ export function Button({
   look = 'solid',
   size = 'medium',
   icon,
-  amount,
   keyHint,
   busy,
   disabled,
@@ -72,11 +69,6 @@ export function Button({
         {label}
       </Text>
       {keyHint ? <KeyHint keys={keyHint} color={color} /> : null}
-      {amount ? (
-        <Text variant={size === 'large' ? 'title' : 'strong'} numeric style={[styles.amount, { color }]}>
-          {amount}
-        </Text>
-      ) : null}
     </Touchable>
   );
 }
@@ -105,5 +97,4 @@ const useStyles = makeStyles(() => ({
   large: { minHeight: 58, borderRadius: radius.card, paddingHorizontal: space.xl },
   grow: { flex: 1 },
   label: { flexShrink: 1 },
-  amount: { marginLeft: 'auto' },
 }));

@@ -24,7 +24,6 @@ export interface DialogProps {
   footer?: ReactNode;
   /** False gives a tall body with no padding, for a virtual list. */
   scroll?: boolean;
-  maxWidth?: number;
   testID?: string;
   children?: ReactNode;
 }
@@ -48,7 +47,6 @@ function Panel({
   dirty,
   footer,
   scroll = true,
-  maxWidth,
   atBottom,
   onClose,
   testID,
@@ -70,7 +68,7 @@ function Panel({
     <Overlay
       label={title}
       onClose={close}
-      maxWidth={maxWidth ?? (atBottom ? breakpoint.tablet : 520)}
+      maxWidth={atBottom ? breakpoint.tablet : 520}
       atBottom={atBottom}
       tall={!scroll}
       covered={underDialog || question !== null}

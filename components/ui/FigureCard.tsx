@@ -1,9 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, useTheme, type Accent } from '@/theme';
 import { BigFigure } from './BigFigure';
 import { Card } from './Card';
-import { Column, Row } from './Flex';
+import { Column } from './Flex';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text, type Tone } from './Text';
@@ -15,8 +15,6 @@ interface Props {
   value: string | undefined;
   label: string;
   tone?: Tone;
-  /** A badge in the top corner. */
-  corner?: ReactNode;
   onPress?: () => void;
   /** Goes on the value. */
   testID?: string;
@@ -29,7 +27,6 @@ export function FigureCard({
   value,
   label,
   tone,
-  corner,
   onPress,
   testID,
 }: Props): ReactElement {
@@ -37,10 +34,7 @@ export function FigureCard({
   return (
     <Card onPress={onPress} style={styles.card}>
       <View style={[styles.disc, { backgroundColor }]} />
-      <Row justify="space-between" align="flex-start">
-        <IconTile icon={icon} accent={accent} />
-        {corner}
-      </Row>
+      <IconTile icon={icon} accent={accent} />
       <Column gap="none">
         <BigFigure tone={tone} testID={testID}>
           {value}

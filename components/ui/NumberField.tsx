@@ -11,8 +11,6 @@ export interface NumberFieldProps extends Omit<TextFieldProps, 'value' | 'onChan
   value: number | null | undefined;
   /** Undefined when blank. NaN when unreadable, so that even an optional field cannot be saved as blank. */
   onChange: (value: number | undefined) => void;
-  /** Offers a keypad with a minus sign. */
-  signed?: boolean;
 }
 
 interface Notation {
@@ -34,7 +32,6 @@ export function NumberField({
   onChange,
   read,
   write,
-  signed,
   error,
   onBlur,
   ...field
@@ -52,7 +49,7 @@ export function NumberField({
       numeric
       selectTextOnFocus
       autoComplete="off"
-      keyboardType={signed ? 'numbers-and-punctuation' : 'decimal-pad'}
+      keyboardType="decimal-pad"
       {...field}
       value={asTyped ? typed.text : prefill}
       error={refused ? explain(typed.refusal, language) : error}

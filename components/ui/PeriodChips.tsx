@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Day } from '@/domain/day';
-import { PERIOD_PRESETS, periodOf, type Period, type PeriodPreset } from '@/domain/periods';
+import { PERIOD_PRESETS, periodOf, type Period } from '@/domain/periods';
 import { useStrings } from '@/hooks/useStrings';
 import { kitStrings } from '@/locales/kit';
 import { ChipRow } from './Chip';
@@ -13,12 +13,11 @@ interface Props {
   onChange: (period: Period) => void;
   /** In the business's time zone. */
   today: Day;
-  presets?: readonly PeriodPreset[];
 }
 
-export function PeriodChips({ value, onChange, today, presets = PERIOD_PRESETS }: Props): ReactElement {
+export function PeriodChips({ value, onChange, today }: Props): ReactElement {
   const t = useStrings(kitStrings);
-  const options = [...presets, 'custom' as const].map((preset) => ({
+  const options = [...PERIOD_PRESETS, 'custom' as const].map((preset) => ({
     value: preset,
     label: t(`period.${preset}`),
   }));

@@ -18,7 +18,6 @@ import { VirtualList } from './VirtualList';
 const SEARCH_FROM = 9;
 
 export interface SelectProps<Value> extends ChoiceProps<Value>, FieldProps {
-  placeholder?: string;
   icon?: IconName;
   /** A chip for a row of filters, instead of a form field. */
   chip?: boolean;
@@ -30,7 +29,6 @@ export function Select<Value>({
   options,
   value,
   onChange,
-  placeholder,
   icon,
   chip,
   disabled,
@@ -42,7 +40,7 @@ export function Select<Value>({
   const { color } = useTheme();
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
-  const shown = chosen?.label ?? placeholder ?? (chip ? field.label : t('choose'));
+  const shown = chosen?.label ?? (chip ? field.label : t('choose'));
   const spokenLabel = `${field.label}: ${shown}`;
   const opener = { onPress: () => setOpen(true), disabled, testID };
   return (

@@ -10,12 +10,8 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from './Card';
-import { Loading } from './Placeholders';
 
-export interface VirtualListProps<Item> extends Pick<
-  FlashListProps<Item>,
-  'extraData' | 'refreshing' | 'onRefresh' | 'testID'
-> {
+export interface VirtualListProps<Item> extends Pick<FlashListProps<Item>, 'extraData' | 'testID'> {
   items: readonly Item[];
   keyOf: (item: Item) => string;
   /** Rows are recycled, so they must keep no state of their own. */
@@ -26,7 +22,6 @@ export interface VirtualListProps<Item> extends Pick<
   empty?: ReactElement;
   /** Called near the end. Leave it out once there is no more. */
   onLoadMore?: () => void;
-  loadingMore?: boolean;
   /** Without the card around it. */
   bare?: boolean;
   /** Names the search or filter that gave the items. Another one starts from the top. */
@@ -48,7 +43,6 @@ export function VirtualList<Item>({
   footer,
   empty,
   onLoadMore,
-  loadingMore,
   bare,
   topic = '',
   ref,
@@ -75,8 +69,8 @@ export function VirtualList<Item>({
         keyExtractor={keyOf}
         renderItem={({ item, index }) => renderRow(item, index)}
         ListEmptyComponent={empty}
-        ListFooterComponent={loadingMore ? <Loading compact /> : footer}
-        onEndReached={loadingMore ? undefined : onLoadMore}
+        ListFooterComponent={footer}
+        onEndReached={onLoadMore}
         onEndReachedThreshold={1}
         // Left on, the list follows its old first row through a new sort or filter.
         maintainVisibleContentPosition={{ disabled: true }}

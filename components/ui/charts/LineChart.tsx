@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { Circle, Line, Path } from 'react-native-svg';
-import { useTheme, type Accent } from '@/theme';
+import { useTheme } from '@/theme';
 import { ChartFrame, type ChartProps, type Plot } from './ChartFrame';
 
 interface Props extends ChartProps {
-  accent?: Accent;
   /** Holds each value until the next, as a stock level does. */
   stepped?: boolean;
   /** A dashed amber line, such as the critical level. It is drawn when it lies within the values' range. */
@@ -12,9 +11,9 @@ interface Props extends ChartProps {
 }
 
 /** Opens on the latest point. */
-export function LineChart({ accent = 'blue', stepped, threshold, ...props }: Props): ReactElement {
+export function LineChart({ stepped, threshold, ...props }: Props): ReactElement {
   const theme = useTheme();
-  const stroke = theme.accent[accent].mark;
+  const stroke = theme.accent.blue.mark;
   const values = props.points.map(({ value }) => value);
   const last = values.length - 1;
   const draw = ({ x, y, chosen }: Plot) => {
