@@ -4,6 +4,7 @@ import { chromiumOptions } from './tests/support/chromium';
 export default defineConfig({
   testDir: 'tests/browser',
   fullyParallel: true,
+  workers: 2,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
