@@ -102,6 +102,8 @@ export interface Tables {
     updatedAt: Instant;
     version: Version;
   };
+  /** Only the latest are kept: see api/stock/changes.ts. */
+  levelChanges: { version: Version; storeId: string; productId: string };
   stockMovements: {
     id: string;
     storeId: string;

@@ -5,6 +5,7 @@ import { batches, insertRows, statement } from '@/api/db/statement';
 import type { Tables } from '@/api/db/tables';
 import type { Instant } from '@/domain/day';
 import type { Milli } from '@/domain/quantity';
+import { noteLevelChanges } from './changes';
 
 export type Movement = Tables['stockMovements'];
 type Level = Tables['stockLevels'];
@@ -108,6 +109,7 @@ export async function moveStock(tx: Tx, cause: MovementCause, changes: StockChan
     );
   }
   await append(tx, offsets);
+  await noteLevelChanges(tx, cause.storeId, [...lastCounts.keys()]);
   tx.nudge(cause.storeId);
   return movements;
 }

@@ -3,6 +3,7 @@ import { loadBusiness } from '@/api/business/business';
 import { statement } from '@/api/db/statement';
 import type { Db, Tables } from '@/api/db/tables';
 import { findOpenSession } from '@/api/registers/placement';
+import { levelsChangedAfter } from '@/api/stock/changes';
 import { listStores } from '@/api/stores/list';
 import type { Page } from '@/domain/contract/endpoint';
 import { readerOf, type Changes, type ProductRow, type ShopSettings } from '@/domain/contract/sync';
@@ -59,15 +60,6 @@ const selectProducts = statement((db, storeId: string, after: number) =>
     .limit(PAGE_SIZE + 1),
 );
 
-const selectLevels = statement((db, storeId: string, after: number) =>
-  db
-    .selectFrom('stockLevels')
-    .select(['productId', 'quantity'])
-    .where('storeId', '=', storeId)
-    .where('version', '>', after)
-    .limit(PAGE_SIZE + 1),
-);
-
 const selectCustomers = statement((db, after: number) =>
   db
     .selectFrom('customers')
@@ -101,7 +93,9 @@ export async function changesAfter(db: Db, actor: Actor, storeId: string, cursor
     epoch === state.epoch && Number.isInteger(version) && version >= 0 && version <= state.version;
 
   let products = known ? await selectProducts(db, storeId, version) : [];
-  let levels = known ? await selectLevels(db, storeId, version) : [];
+  let levels = known
+    ? await levelsChangedAfter(db, storeId, { after: version, latest: state.version }, PAGE_SIZE + 1)
+    : [];
   const reset = !known || products.length > PAGE_SIZE || levels.length > PAGE_SIZE;
   if (reset) [products, levels] = [[], []];
   const after = reset ? -1 : version;

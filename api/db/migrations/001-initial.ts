@@ -64,7 +64,12 @@ const TABLES: Record<string, Table> = {
     key: 'storeId productId',
     text: 'storeId productId',
     integers: 'quantity lastCountAt? updatedAt version',
-    indexes: ['storeId version'],
+    clustered: true,
+  },
+  levelChanges: {
+    key: 'version storeId productId',
+    text: 'storeId productId',
+    integers: 'version',
     clustered: true,
   },
   stockMovements: {
