@@ -18,7 +18,8 @@ function refusalsFor(error: FastifyError | ZodError | Refusal, request: FastifyR
     return [new Refusal('request_too_large', { megabytes }, { status })];
   }
   if (status < 500) return [new Refusal('unreadable_request', { cause: error.message })];
-  request.log.error(error);
+  // A reply that is cut short by its caller is no fault of the server's.
+  if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') request.log.error(error);
   return [new Refusal('server_fault', {}, { status: 500 })];
 }
 

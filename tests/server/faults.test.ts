@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { findDifferences } from '@/api/check';
 import { testShop } from '@/tests/support/api';
 import { scratchFolder } from '@/tests/support/program';
@@ -48,4 +48,23 @@ test('a fault in the middle of a sale answers 500 without its details, and undoe
   await rename('elsewhere', 'payments');
   expect((await shop.send(sale)).status).toBe(200);
   expect(await shop.stored()).toBe(1);
+});
+
+test('a till that hangs up before a long reply has its sale stored, and no fault is logged', async () => {
+  const log = { write: vi.fn() };
+  const shop = await testShop({ log });
+  const sale = shop.saleBody(await shop.openRegister(), Array(200).fill([await shop.addProduct()]));
+  const url = await shop.app.listen({ port: 0, host: '127.0.0.1' });
+  shop.app.server.prependListener('request', (request) => request.on('end', () => request.socket.destroy()));
+  const headers = {
+    authorization: `Bearer ${await shop.tokens.issue(shop.admin.user.id)}`,
+    'content-type': 'application/json',
+  };
+  await expect(
+    fetch(`${url}/api/sales`, { method: 'POST', headers, body: JSON.stringify(sale) }),
+  ).rejects.toThrow();
+
+  await shop.admin.post('/sales', sale);
+  expect(await shop.admin.get('/sales')).toHaveLength(1);
+  expect(log.write).not.toHaveBeenCalled();
 });

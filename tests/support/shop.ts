@@ -31,7 +31,12 @@ export function clientOf(app, token) {
 }
 
 /** The real routes on an empty database. Without `now`, the clock is the real one. */
-export async function startServer({ now = undefined, location = undefined, delivery = undefined } = {}) {
+export async function startServer({
+  now = undefined,
+  location = undefined,
+  delivery = undefined,
+  log = undefined,
+} = {}) {
   const scratch = location ? { location, drop: async () => {} } : await scratchDatabase();
   let source = Date.now;
   const clock = () => source();
@@ -39,7 +44,13 @@ export async function startServer({ now = undefined, location = undefined, deliv
   if (now) freezeAt(Date.parse(now));
   const database = await openDatabase(scratch.location, clock);
   const tokens = await loadTokens(database, clock);
-  const app = await buildApp({ database, clock, tokens, delivery, fastify: { logger: { level: 'error' } } });
+  const app = await buildApp({
+    database,
+    clock,
+    tokens,
+    delivery,
+    fastify: { logger: { level: 'error', stream: log } },
+  });
   return {
     app,
     database,
