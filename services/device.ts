@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomValues } from 'expo-crypto';
-import { v4 } from 'uuid';
+import { v7 } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 import type { Language } from '@/locales/strings';
 import { later } from './later';
@@ -25,8 +25,8 @@ export const till = createTill({
   fetch: (input, init) => fetch(input, init),
   openSocket: (url) => new WebSocket(url),
   deviceTime: () => Date.now(),
-  // Browsers withhold randomUUID over plain HTTP, but not getRandomValues.
-  newId: () => v4({ random: getRandomValues(new Uint8Array(16)) }),
+  // Ids that rise with time land together in the server's index of refs, which spares it a page for each sale.
+  newId: () => v7({ random: getRandomValues(new Uint8Array(16)) }),
   later,
   serverAddress: () => deviceSettings.getState().serverAddress,
   language: () => deviceSettings.getState().language,

@@ -21,10 +21,10 @@ export async function fetchTillNumber(platform: Platform, client: Client): Promi
   await platform.keyValue.setItem(NUMBER_KEY, String(number)).catch(() => undefined);
 }
 
-/** Such as K1-0142. Each till counts its own, so it needs no server. */
+/** Such as K1-0142. Each till counts its own. Until the server has numbered it, the random end of its id stands in. */
 export async function nextReceiptNo(platform: Platform): Promise<string> {
   const { keyValue } = platform;
-  const till = (await keyValue.getItem(NUMBER_KEY)) ?? (await loadTillId(platform)).slice(0, 4).toUpperCase();
+  const till = (await keyValue.getItem(NUMBER_KEY)) ?? (await loadTillId(platform)).slice(-4).toUpperCase();
   const count = Number(await keyValue.getItem(COUNTER_KEY)) + 1;
   await keyValue.setItem(COUNTER_KEY, String(count)).catch(refuseUnsaved);
   return `K${till}-${String(count).padStart(4, '0')}`;

@@ -34,7 +34,7 @@ export async function actorFor(db: Db, userId: string, tillId: string | null = n
   const allowedStoreIds = can(user.role, 'useEveryStore')
     ? (await selectStoreIds(db)).map((store) => store.id)
     : user.storeIds;
-  return { ...user, allowedStoreIds, tillId };
+  return { allowedStoreIds, tillId, ...user };
 }
 
 export async function authenticate(services: Services, token?: string, tillId?: string): Promise<Actor> {

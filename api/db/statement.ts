@@ -4,6 +4,8 @@ import type { Db, Tables } from './tables';
 type Value = string | number | null;
 type Row = Record<string, Value>;
 type Argument = Value | Row | readonly Value[] | readonly Row[];
+type Key = string | number;
+type Reader = (values: Argument[]) => unknown;
 
 /** Longer lists are rare, and caching every length would only fill memory. */
 const LONGEST_CACHED_LIST = 40;
@@ -16,7 +18,7 @@ function shapeOf(argument: Argument | undefined): string {
 }
 
 /** The same shape as the argument, with each value replaced by a marker that spells its path. */
-function marked(argument: unknown, path: (string | number)[]): unknown {
+function marked(argument: unknown, path: Key[]): unknown {
   if (Array.isArray(argument)) return argument.map((item, index) => marked(item, [...path, index]));
   if (!isRow(argument)) return `\0${JSON.stringify(path)}`;
   return Object.fromEntries(
@@ -24,10 +26,13 @@ function marked(argument: unknown, path: (string | number)[]): unknown {
   );
 }
 
-function readerOf(parameter: unknown): (values: unknown) => unknown {
+function readerOf(parameter: unknown): Reader {
   if (typeof parameter !== 'string' || !parameter.startsWith('\0')) return () => parameter;
-  const path = JSON.parse(parameter.slice(1)) as string[];
-  return (values) => path.reduce((value, key) => (value as Record<string, unknown>)[key], values);
+  const [argument, first, second] = JSON.parse(parameter.slice(1)) as [number, Key?, Key?];
+  // A sale binds some 250 values, and a loop over each one's path would show.
+  if (first === undefined) return (values) => values[argument];
+  if (second === undefined) return (values) => (values[argument] as Row)[first];
+  return (values) => (values[argument] as unknown as Record<Key, Row>)[first]![second];
 }
 
 /**
@@ -38,10 +43,7 @@ export function statement<Arguments extends Argument[], Result>(
   build: (db: Db, ...values: Arguments) => Compilable<Result>,
 ): (db: Db, ...values: Arguments) => Promise<Result[]> {
   // Keyed by adapter class, because each dialect spells its placeholders differently.
-  const cache = new Map<
-    string,
-    { query: CompiledQuery<Result>; readers: ((values: unknown) => unknown)[] }
-  >();
+  const cache = new Map<string, { query: CompiledQuery<Result>; readers: Reader[] }>();
 
   return async (db, ...values) => {
     const executor = db.getExecutor();
@@ -54,8 +56,9 @@ export function statement<Arguments extends Argument[], Result>(
       const query = build(db, ...(marked(values, []) as Arguments)).compile();
       cache.set(shape, (entry = { query, readers: query.parameters.map(readerOf) }));
     }
+    const { sql, query, queryId } = entry.query;
     const parameters = entry.readers.map((read) => read(values));
-    return (await executor.executeQuery<Result>({ ...entry.query, parameters })).rows;
+    return (await executor.executeQuery<Result>({ sql, query, queryId, parameters })).rows;
   };
 }
 

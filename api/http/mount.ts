@@ -50,7 +50,7 @@ export function mount(app: FastifyInstance, { endpoint, handle }: Route, service
       for (const storeId of [endpoint.query && storeIdIn(query), endpoint.body && storeIdIn(body)]) {
         if (actor && storeId) requireStore(actor, storeId);
       }
-      const reply = await handle({ ...services, actor, params, query, body, request } as never);
+      const reply = await handle({ actor, params, query, body, request, ...services } as never);
       if (endpoint.paged && isLongList(reply))
         return response.type('application/json').send(streamList(endpoint, reply));
       return endpoint.paged ? reply : { data: reply };

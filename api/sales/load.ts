@@ -12,14 +12,14 @@ export function presentSale(
   payments: Tables['payments'][],
   returned: Returned[],
 ): Sale {
-  const lines = lineRows.map((line) => ({ ...line, returnedQuantity: 0 }));
+  const lines = lineRows.map((line) => ({ returnedQuantity: 0, ...line }));
   for (const { position, quantity } of returned) lines[position]!.returnedQuantity += quantity;
 
   let status: Sale['status'] = 'returned_partial';
   if (returned.length === 0) status = 'completed';
   else if (returned.some((line) => line.kind === 'void')) status = 'voided';
   else if (lines.every((line) => line.returnedQuantity === line.quantity)) status = 'returned';
-  return { ...sale, late: sale.late === 1, stalePrice: sale.stalePrice === 1, status, lines, payments };
+  return { status, lines, payments, ...sale, late: sale.late === 1, stalePrice: sale.stalePrice === 1 };
 }
 
 const bySale = <Row extends { saleId: string | null }>(rows: Row[]) => groupedBy(rows, (row) => row.saleId);

@@ -71,7 +71,7 @@ export async function withProducts<Line extends { productId: string; quantity: M
   for (const line of lines) {
     const product = products.get(line.productId);
     if (!product) throw notFound('product_not_found');
-    paired.push({ ...line, product: await inUnitFor(tx, product, line.quantity) });
+    paired.push({ product: await inUnitFor(tx, product, line.quantity), ...line });
   }
   return paired;
 }
