@@ -4,14 +4,19 @@ import type { Db } from './tables';
 
 type Reply = { columns: string[]; tuples: unknown[][] } | { failure: string };
 
+const CACHED_STATEMENTS = 100;
+
 // Inline, so that it runs the same from source and from the bundled server.
 const THREAD_SOURCE = `
   const { parentPort, workerData } = require('node:worker_threads');
   const connection = new (require(workerData.driver))(workerData.file, { readonly: workerData.readonly });
   for (const pragma of workerData.pragmas) connection.pragma(pragma);
+  const prepared = new Map();
   parentPort.on('message', ({ sql, parameters }) => {
     try {
-      const statement = connection.prepare(sql);
+      if (prepared.size >= ${CACHED_STATEMENTS}) prepared.clear();
+      if (!prepared.has(sql)) prepared.set(sql, connection.prepare(sql));
+      const statement = prepared.get(sql);
       const columns = statement.reader ? statement.raw().columns().map(({ name }) => name) : [];
       const tuples = statement.reader ? statement.all(parameters) : (statement.run(parameters), []);
       parentPort.postMessage({ columns, tuples });

@@ -15,16 +15,40 @@ import { drawerFigures } from './sessions';
 import { dayScope, paymentsIn, summed, type Scope } from './sources';
 import { addUp, netSalesOf, takingsOf } from './takings';
 
-async function byMethod(
-  db: Db,
-  scope: Scope,
-  kind: Tables['payments']['kind'],
-): Promise<Record<Method, Minor>> {
+type ByMethod = Record<Method, Minor>;
+
+async function byMethod(db: Db, scope: Scope, kind: Tables['payments']['kind']): Promise<ByMethod> {
   const rows = await paymentsIn(db, scope, kind)
     .select(['method', summed('amount').as('amount')])
     .groupBy('method')
     .execute();
-  return Object.fromEntries(METHODS.map((method) => [method, paidBy(method, rows)])) as Record<Method, Minor>;
+  return Object.fromEntries(METHODS.map((method) => [method, paidBy(method, rows)])) as ByMethod;
+}
+
+async function methodFigures(
+  db: Db,
+  scope: Scope,
+): Promise<Record<'sold' | 'refunded' | 'collected', ByMethod>> {
+  const [sold, refunded, collected] = await Promise.all([
+    byMethod(db, scope, 'sale'),
+    byMethod(db, scope, 'refund'),
+    byMethod(db, scope, 'collection'),
+  ]);
+  return { sold, refunded, collected };
+}
+
+/** What reached the server late, or has not been stored yet. */
+async function arrivalFigures(
+  db: Db,
+  scope: Scope,
+): Promise<Pick<DailySummary, 'late' | 'takenAfterClosing' | 'unsettled'>> {
+  const [late, unsettled] = await Promise.all([
+    tallyOf(db, scope, { figure: 'late' }),
+    tallyOf(db, scope, { figure: 'unsettled' }),
+  ]);
+  const takenAfterClosing =
+    late.count === 0 ? late : await tallyOf(db, scope, { figure: 'takenAfterClosing' });
+  return { late, takenAfterClosing, unsettled };
 }
 
 /** A morning beside a whole day would always look like a fall, so today is compared only as far as it has got. */
@@ -50,11 +74,25 @@ export async function dailySummaryOf(
   const { timeZone } = await loadBusiness(db);
   const { date } = query;
   const scope = dayScope(actor, query, timeZone);
-  const { returns, ...takings } = await takingsOf(db, scope, hoursOfDay(date, timeZone));
-  const { netSales, voids } = takings;
-  const { costOfGoods, ...goods } = await goodsFigures(db, scope);
-  const { cash, card, transfer } = await byMethod(db, scope, 'collection');
-  const late = await tallyOf(db, scope, { figure: 'late' });
+  // The slowest goes first, and the other queries are built while the database works on it.
+  const [
+    { costOfGoods, ...goods },
+    { returns, ...takings },
+    methods,
+    weekEarlier,
+    entries,
+    drawers,
+    arrivals,
+  ] = await Promise.all([
+    goodsFigures(db, scope),
+    takingsOf(db, scope, hoursOfDay(date, timeZone)),
+    methodFigures(db, scope),
+    weekBeforeOf(db, scope, { day: date, now, timeZone }),
+    entryFigures(db, scope),
+    drawerFigures(db, scope),
+    arrivalFigures(db, scope),
+  ]);
+  const { cash, card, transfer } = methods.collected;
 
   return {
     date,
@@ -63,17 +101,15 @@ export async function dailySummaryOf(
     computedAt: now,
     ...takings,
     ...goods,
-    ...(can(actor.role, 'viewCosts') && { costOfGoods, grossProfit: netSales - costOfGoods }),
+    ...(can(actor.role, 'viewCosts') && { costOfGoods, grossProfit: takings.netSales - costOfGoods }),
     averageBasket: averageBasketOf(takings),
-    salesByMethod: await byMethod(db, scope, 'sale'),
-    returns: { ...addUp([returns, voids]), byMethod: await byMethod(db, scope, 'refund') },
-    weekBefore: await weekBeforeOf(db, scope, { day: date, now, timeZone }),
+    salesByMethod: methods.sold,
+    returns: { ...addUp([returns, takings.voids]), byMethod: methods.refunded },
+    weekBefore: weekEarlier,
     collections: sum([cash, card, transfer]),
     collectionsByMethod: { cash, card, transfer },
-    ...(await entryFigures(db, scope)),
-    ...(await drawerFigures(db, scope)),
-    late,
-    takenAfterClosing: late.count === 0 ? late : await tallyOf(db, scope, { figure: 'takenAfterClosing' }),
-    unsettled: await tallyOf(db, scope, { figure: 'unsettled' }),
+    ...entries,
+    ...drawers,
+    ...arrivals,
   };
 }

@@ -31,12 +31,11 @@ export async function goodsFigures(
   db: Db,
   scope: Scope,
 ): Promise<Pick<DailySummary, 'topProducts' | 'vatRates'> & { costOfGoods: Minor }> {
-  const rates = await db
+  const byRate = db
     .selectFrom(linesIn(db, scope))
     .select(['vatRate', summed('amount').as('total'), summed('cost').as('cost')])
     .groupBy('vatRate')
-    .orderBy('vatRate')
-    .execute();
+    .orderBy('vatRate');
   const best = db
     .selectFrom(linesIn(db, scope))
     .select(['productId', summed('quantity').as('quantity'), summed('amount').as('total')])
@@ -45,13 +44,13 @@ export async function goodsFigures(
     .orderBy('total', 'desc')
     .orderBy('productId')
     .limit(TOP_PRODUCTS);
-  const topProducts = await db
+  const named = db
     .selectFrom(best.as('best'))
     .innerJoin('products', 'products.id', 'best.productId')
     .select(['id', 'name', 'unit', 'quantity', 'total'])
     .orderBy('total', 'desc')
-    .orderBy('id')
-    .execute();
+    .orderBy('id');
+  const [topProducts, rates] = await Promise.all([named.execute(), byRate.execute()]);
   return {
     topProducts,
     vatRates: rates.map(({ vatRate, total }) => ({ rate: vatRate, total, vat: vatWithin(total, vatRate) })),
