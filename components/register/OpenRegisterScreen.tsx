@@ -15,7 +15,7 @@ import { useStrings } from '@/hooks/useStrings';
 import { saleStrings } from '@/locales/sale';
 import { openRegister } from '@/repositories/registers';
 import { useStoreId } from '@/stores/account';
-import { useOpenRegister } from '@/stores/replica';
+import { useOpenRegister, useReplica } from '@/stores/replica';
 import { useLastCount } from './useLastCount';
 
 const schema = z.object({ openingFloat: openRegisterInput.shape.openingFloat.out });
@@ -38,7 +38,9 @@ export function OpenRegisterScreen(): ReactElement {
   }, [form, lastCount, dirty]);
 
   const register = useOpenRegister();
-  const done = useIsFocused() && register !== null && !saving;
+  // The copy on the device may show a register that has closed since.
+  const checked = useReplica((replica) => replica.checked);
+  const done = useIsFocused() && checked && register !== null && !saving;
   const leave = useEffectEvent(() => {
     // An opening that was sent from here and lost the race is reported by the queue.
     if (register && !sent.current)

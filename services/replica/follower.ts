@@ -129,6 +129,7 @@ export function followStore(
       cursor,
       register,
       ready: true,
+      checked: true,
       failure: undefined,
       syncedAt: parts.now(),
     };
@@ -154,7 +155,7 @@ export function followStore(
     } catch (failure) {
       if (stopped) return;
       if (isRefused(failure) && failure.code.startsWith('store_')) return parts.onStoreLost();
-      state.setState({ failure });
+      state.setState({ checked: true, failure });
     }
     const live = nudges.connected && !state.getState().failure;
     const delayMs = live ? POLL_WITH_SOCKET_MS : POLL_WITHOUT_SOCKET_MS;

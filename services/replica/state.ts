@@ -17,6 +17,8 @@ export interface ReplicaState {
   storeId: string | undefined;
   /** There is a copy to sell from, whether or not it is fresh. */
   ready: boolean;
+  /** The first fetch is over, whether or not it worked. Until then the copy may be of any age. */
+  checked: boolean;
   /** Why the last fetch failed, until one succeeds. */
   failure: unknown;
   cursor: string | undefined;
@@ -35,6 +37,7 @@ export function emptyReplica(storeId?: string): ReplicaState {
   return {
     storeId,
     ready: false,
+    checked: false,
     failure: undefined,
     cursor: undefined,
     syncedAt: undefined,
