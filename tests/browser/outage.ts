@@ -83,7 +83,11 @@ export async function untilInstalled(page) {
 export async function untilCopySaved(page, text) {
   const readAll = () =>
     new Promise((resolve) => {
-      indexedDB.open('keyval-store').onsuccess = ({ target: { result } }) => {
+      const opening = indexedDB.open('keyval-store');
+      // Creating it before the app does would leave it with no store.
+      opening.onupgradeneeded = () => opening.transaction.abort();
+      opening.onerror = () => resolve('');
+      opening.onsuccess = ({ target: { result } }) => {
         result.transaction('keyval').objectStore('keyval').getAll().onsuccess = ({ target }) =>
           resolve(target.result.join());
       };
