@@ -10,6 +10,7 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from './Card';
+import { ListOfCell, VirtualListCell } from './VirtualListCell';
 
 export interface VirtualListProps<Item> extends Pick<FlashListProps<Item>, 'extraData' | 'testID'> {
   items: readonly Item[];
@@ -59,7 +60,7 @@ export function VirtualList<Item>({
   }, [scrolledIn, scrolled]);
 
   const list = (
-    <>
+    <ListOfCell value={scroller}>
       {header}
       <FlashList
         ref={scroller}
@@ -68,6 +69,7 @@ export function VirtualList<Item>({
         onScroll={({ nativeEvent }) => setScrolledIn(nativeEvent.contentOffset.y > 0 ? topic : undefined)}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => renderRow(item, index)}
+        CellRendererComponent={VirtualListCell}
         ListEmptyComponent={empty}
         ListFooterComponent={footer}
         onEndReached={onLoadMore}
@@ -79,7 +81,7 @@ export function VirtualList<Item>({
         keyboardShouldPersistTaps="handled"
         {...rest}
       />
-    </>
+    </ListOfCell>
   );
   return bare ? (
     <View style={styles.fill}>{list}</View>
