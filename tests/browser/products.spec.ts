@@ -32,7 +32,7 @@ test("an edit keeps others' sales and edits, and a duplicate barcode names its p
   visit,
 }) => {
   const milk = await shop.addProduct({ barcodes: ['8690000000012'], stock: '10' });
-  await shop.addProduct({ name: 'Beans', barcodes: ['050000463916'] });
+  await shop.addProduct({ name: 'Beans', barcodes: ['0050000463916'] });
   await visit('/products');
   await expect(row(page, 'Milk')).toBeVisible();
   await scan(page, '8690000000012');
@@ -43,13 +43,13 @@ test("an edit keeps others' sales and edits, and a duplicate barcode names its p
   await expect(page.getByTestId('store-level')).toContainText('7');
 
   await field(page, 'Name').click();
-  await scan(page, '0050000463916');
-  await expect(page.getByTestId('product-barcode')).toHaveText([/8690000000012/, /0050000463916/]);
+  await scan(page, '050000463916');
+  await expect(page.getByTestId('product-barcode')).toHaveText([/8690000000012/, /050000463916/]);
   await expect(field(page, 'Name')).toHaveValue('Whole milk');
   await button(page, 'Save').click();
-  await expect(page.getByText('Barcode 0050000463916 already belongs to Beans')).toBeVisible();
+  await expect(page.getByText('Barcode 050000463916 already belongs to Beans')).toBeVisible();
 
-  await button(page, 'Remove barcode 0050000463916').click();
+  await button(page, 'Remove barcode 050000463916').click();
   await button(page, 'Generate internal code').click();
   await expect(page.getByText('2900000000018')).toBeVisible();
   await button(page, 'Save').click();
