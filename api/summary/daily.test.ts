@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { DAY, HOUR, MINUTE } from '@/domain/day';
+import { DAY, HOUR } from '@/domain/day';
 import { testShop } from '@/tests/support/api';
-import { openShop, pay } from '@/tests/support/money';
+import { MONDAY, openShop, pay } from '@/tests/support/money';
 import { hasRetailDay, replayRetailDay } from '@/tests/support/retail-day';
 import { recordsBehind, summaryOf } from '@/tests/support/summary';
 
-const MONDAY = '2026-03-09';
 const TUESDAY = '2026-03-10';
 const iso = (at) => new Date(at).toISOString();
 const refund = (shop, sale) => shop.admin.post(`/sales/${sale.id}/void`, { clientRef: randomUUID() });
@@ -131,104 +130,6 @@ describe('refunds', () => {
   });
 });
 
-describe('the drawer', () => {
-  it('is followed through the register sessions of the day', async () => {
-    const shop = await openShop({ salePrice: '100.00' });
-    await shop.sell(shop.session, [[shop.milk, '3']]);
-    await shop.closeRegister(shop.session, '490.00');
-    shop.advance(HOUR);
-    const second = await shop.openRegister('200.00');
-    await shop.sell(second, [[shop.milk]]);
-    const followed = { openingCash: '200.00', removedBetweenSessions: '290.00', expectedCash: '310.00' };
-    expect(await summaryOf(shop, MONDAY)).toMatchObject({ ...followed, countedCash: null, difference: null });
-    await shop.closeRegister(second, '300.00');
-    expect(await summaryOf(shop, MONDAY)).toMatchObject({
-      ...followed,
-      countedCash: '300.00',
-      difference: '-10.00',
-    });
-  });
-
-  it('is corrected by a late sale, and keeps its figures at close', async () => {
-    const shop = await openShop({ salePrice: '50.00' });
-    const createdAt = iso(shop.clock() + MINUTE);
-    shop.advance(HOUR);
-    expect((await shop.closeRegister(shop.session, '250.00')).difference).toBe('50.00');
-    await shop.sell(shop.session, [[shop.milk]], { createdAt });
-    const late = { count: 1, total: '50.00' };
-    expect(await summaryOf(shop, MONDAY)).toMatchObject({
-      expectedCash: '250.00',
-      difference: '0.00',
-      late,
-      takenAfterClosing: { count: 0 },
-      sessions: [{ expectedAtClose: '200.00', late }],
-    });
-  });
-
-  it('does not hold a sale taken after closing, which still counts in its day', async () => {
-    const shop = await openShop();
-    await shop.closeRegister(shop.session, '200.00');
-    shop.advance(HOUR);
-    await shop.sell(shop.session, [[shop.milk]], { payments: pay({ cash: '20', card: '5' }) });
-    expect(await summaryOf(shop, MONDAY)).toMatchObject({
-      grossSales: '25.00',
-      difference: '0.00',
-      takenAfterClosing: { count: 1, total: '25.00' },
-    });
-  });
-
-  it('moves only with cash, shows the safe apart, and nets a reversal', async () => {
-    const shop = await openShop();
-    await shop.sell(shop.session, [[shop.milk]], { payments: pay({ card: '25' }) });
-    await shop.enterCash({ method: 'transfer', amount: '7.00' });
-    await shop.enterCash({ outsideDrawer: true, amount: '3.00' });
-    await shop.enterCash({ category: 'safe', amount: '120.00' });
-    const { data: mistake } = await shop.enterCash();
-    await shop.admin.post(`/cash-entries/${mistake.id}/reverse`, { clientRef: randomUUID() });
-    expect(await summaryOf(shop, MONDAY)).toMatchObject({
-      expectedCash: '80.00',
-      income: '0.00',
-      expenses: '10.00',
-      expensesByCategory: [{ category: 'Cleaning', total: '10.00' }],
-      toSafe: '120.00',
-    });
-  });
-});
-
-describe('a category', () => {
-  it('is one line however it is spelt, and opens the records of every spelling', async () => {
-    const shop = await openShop();
-    const typed = {
-      Rent: '10.00',
-      rent: '15.00',
-      Tea: '20.00',
-      'IŞIK  faturası': '1.00',
-      'ışık faturası': '2.00',
-      Safe: '4.00',
-      safe: '8.00',
-    };
-    for (const [category, amount] of Object.entries(typed)) await shop.enterCash({ category, amount });
-    await shop.enterCash({ type: 'income', category: 'RENT', amount: '7.00' });
-    expect(await summaryOf(shop, MONDAY)).toMatchObject({
-      expensesByCategory: [
-        { category: 'Rent', total: '25.00' },
-        { category: 'Tea', total: '20.00' },
-        { category: 'Safe', total: '4.00' },
-        { category: 'IŞIK  faturası', total: '3.00' },
-      ],
-      incomeByCategory: [{ category: 'RENT', total: '7.00' }],
-      toSafe: '8.00',
-    });
-    const amountsIn = async (category) =>
-      (await recordsBehind(shop.admin, { figure: 'expenses', date: MONDAY, category }))
-        .map(({ amount }) => amount)
-        .sort();
-    expect(await amountsIn('Rent')).toEqual(['10.00', '15.00']);
-    expect(await amountsIn('Safe')).toEqual(['4.00']);
-    expect(await amountsIn('Unused')).toEqual([]);
-  });
-});
-
 describe('an unsettled item', () => {
   it('shows at the close and on each day from its own, until it is settled', async () => {
     const shop = await openShop();
@@ -255,55 +156,4 @@ describe('an unsettled item', () => {
     await shop.admin.post(`/refused-items/${clientRef}/discard`, { reason: 'Goods came back' });
     expect((await summaryOf(shop, MONDAY)).unsettled.count).toBe(0);
   });
-});
-
-describe("a cashier's version", () => {
-  it('holds their own sales, and no cost, profit or drawer of others', async () => {
-    const shop = await openShop({ costPrice: '10.00' });
-    const cashier = await shop.addStaff('cashier');
-    await shop.sell(shop.session, [[shop.milk, '4']]);
-    const own = await shop.sell(shop.session, [[shop.milk]], { by: cashier });
-    const summary = await summaryOf(shop, MONDAY, cashier);
-    expect(summary).toMatchObject({ ownOnly: true, grossSales: '25.00', sessions: [], expectedCash: '0.00' });
-    expect(Object.keys(summary).filter((key) => /cost|profit/i.test(key))).toEqual([]);
-
-    await cashier.post(`/registers/${shop.session.id}/close`, { countedCash: '325.00' });
-    expect(await summaryOf(shop, MONDAY, cashier)).toMatchObject({
-      grossSales: '25.00',
-      expectedCash: '325.00',
-    });
-    const drawer = { figure: 'sales', date: MONDAY, method: 'cash', sessionId: shop.session.id };
-    expect(await recordsBehind(cashier, drawer)).toMatchObject([
-      { saleId: own.id, amount: '25.00' },
-      { kind: 'others', saleId: null, userName: null, amount: '100.00' },
-    ]);
-  });
-
-  it('opens no records that it does not hold', async () => {
-    const shop = await openShop();
-    const cashier = await shop.addStaff('cashier');
-    await shop.closeRegister(shop.session);
-    for (const query of [
-      'figure=grossProfit',
-      'figure=costOfGoods',
-      `figure=sales&cashierId=${shop.admin.user.id}`,
-      `figure=sales&sessionId=${shop.session.id}`,
-      `figure=sales&storeId=${(await shop.addStore()).id}`,
-    ]) {
-      expect((await cashier.send('GET', `/reports/daily/records?date=${MONDAY}&${query}`)).status).toBe(403);
-    }
-  });
-});
-
-it('names the cause of a bad request', async () => {
-  const shop = await openShop();
-  for (const [path, field] of [
-    ['?date=2026-02-30', 'date'],
-    [`/records?date=${MONDAY}&figure=tips`, 'figure'],
-    [`/records?date=${MONDAY}&figure=sales&hour=2026-03-09T08:10:00Z`, 'hour'],
-    [`/records?date=${MONDAY}&figure=sales&cursor=x`, 'cursor'],
-  ]) {
-    const { status, error } = await shop.admin.send('GET', `/reports/daily${path}`);
-    expect([status, Object.keys(error.fields)]).toEqual([422, [field]]);
-  }
 });

@@ -2,11 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { loadSession } from '@/api/registers/sessions';
 import { testShop } from './api';
 
+export const MONDAY = '2026-03-09';
+
 export const pay = (amounts) => Object.entries(amounts).map(([method, amount]) => ({ method, amount }));
 
 /** Monday morning in a shop with one product and a float of 200. `collect` and `enterCash` give the whole reply. */
 export async function openShop(product = {}) {
-  const shop = await testShop({ now: '2026-03-09T08:00:00Z' });
+  const shop = await testShop({ now: `${MONDAY}T08:00:00Z` });
   const { admin, storeId, database } = shop;
   const milk = await shop.addProduct(product);
   const session = await shop.openRegister('200.00');
