@@ -1,5 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import * as z from 'zod';
 import { FormFailure, FormMoney } from '@/components/form/fields';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
@@ -26,10 +26,10 @@ export function OpenRegisterScreen(): ReactElement {
   const storeId = useStoreId();
   const clientRef = useClientRef();
   const last = useLastCount();
-  const sent = useRef(false);
+  const [sent, setSent] = useState(false);
   const { form, submit, saving, dirty } = useSchemaForm(schema, {}, async ({ openingFloat }) => {
     await openRegister({ clientRef, storeId, openingFloat });
-    sent.current = true;
+    setSent(true);
   });
 
   const lastCount = last?.countedCash;
@@ -40,10 +40,10 @@ export function OpenRegisterScreen(): ReactElement {
   const register = useOpenRegister();
   // The copy on the device may show a register that has closed since.
   const checked = useReplica((replica) => replica.checked);
-  const done = useIsFocused() && checked && register !== null && !saving;
+  const done = useIsFocused() && (sent || checked) && register !== null && !saving;
   const leave = useEffectEvent(() => {
     // An opening that was sent from here and lost the race is reported by the queue.
-    if (register && !sent.current)
+    if (register && !sent)
       toast.warning(t('openedElsewhere', { amount: format.money(register.openingFloat) }));
     router.dismissTo('/sale');
   });

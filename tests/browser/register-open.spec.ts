@@ -45,3 +45,17 @@ for (const online of [true, false]) {
     await expect(page.getByTestId('scan-input')).toBeVisible();
   });
 }
+
+test("a till's own opening leads to Sale while the server is silent", async ({ visit, page }) => {
+  await visit('/register/open');
+  await untilCopySaved(page, '"register":null');
+  await page.goto('/api/health');
+  await page.route('**/api/**', () => {});
+  const firstFetch = page.waitForRequest('**/api/sync/**');
+
+  await page.goto('/register/open');
+  await page.getByTestId('opening-float').fill('100');
+  await page.getByTestId('open-register').click();
+  await expect(page.getByTestId('scan-input')).toBeVisible();
+  expect((await firstFetch).failure()).toBeNull();
+});
