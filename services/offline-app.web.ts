@@ -16,15 +16,20 @@ function holdWhileInUse(activity: Activity): () => void {
   let lastInputAt: number | undefined;
   let release: (() => void) | undefined;
 
+  function letGo(): void {
+    release?.();
+    release = undefined;
+  }
+
   function check(): void {
     const working =
       lastInputAt !== undefined && (performance.now() - lastInputAt < QUIET_MS || !activity.atRest());
     if (!working && !activity.inMidSale()) {
-      release?.();
-      release = undefined;
+      letGo();
     } else if (!release) {
       const held = new Promise<void>((resolve) => (release = resolve));
-      void navigator.locks.request(IN_USE_LOCK, { mode: 'shared' }, () => held);
+      // Chromium refuses a lock that falls due during printing. The next check asks again.
+      navigator.locks.request(IN_USE_LOCK, { mode: 'shared' }, () => held).catch(letGo);
     }
   }
 
@@ -51,9 +56,11 @@ function takeNewVersions(activity: Activity): void {
     setInterval(() => {
       checkUse();
       if (!registration.waiting) return;
-      void navigator.locks.request(IN_USE_LOCK, { ifAvailable: true }, (lock) => {
-        if (lock) registration.waiting?.postMessage({ type: 'SKIP_WAITING' });
-      });
+      navigator.locks
+        .request(IN_USE_LOCK, { ifAvailable: true }, (lock) => {
+          if (lock) registration.waiting?.postMessage({ type: 'SKIP_WAITING' });
+        })
+        .catch(() => undefined);
     }, CHECK_EVERY_MS),
   );
 }

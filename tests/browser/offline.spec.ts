@@ -129,6 +129,16 @@ test('a new version waits for the sale in hand, then takes over by itself', asyn
   await shop.addProduct({ barcodes: [MILK] });
   await shop.openRegister();
   await page.clock.install();
+  // Chromium refuses a lock that falls due during printing. Here it refuses the first of each kind.
+  await page.addInitScript(() => {
+    const request = navigator.locks.request.bind(navigator.locks);
+    const refusedModes = new Set();
+    navigator.locks.request = async (name, options, use) => {
+      if (refusedModes.has(options.mode)) return request(name, options, use);
+      refusedModes.add(options.mode);
+      throw new Error('The provided callback is no longer runnable.');
+    };
+  });
   await visit('/sale');
   await untilInstalled(page);
   await scanMilk(page);
