@@ -15,7 +15,7 @@ export function printPage(page: Html): Promise<PrintOutcome> {
   frame.srcdoc = page.toString();
 
   return new Promise((resolve) => {
-    frame.onload = () => {
+    const openDialog = (): void => {
       try {
         (frame.contentWindow as Window).print();
         resolve('handed-over');
@@ -26,6 +26,8 @@ export function printPage(page: Html): Promise<PrintOutcome> {
       window.focus();
       if (focused instanceof HTMLElement) focused.focus();
     };
+    // Called within `load`, Chromium prints later by itself, and drops the microtasks that are due meanwhile.
+    frame.onload = () => setTimeout(openDialog);
     document.body.append(frame);
   });
 }

@@ -30,3 +30,16 @@ test('a receipt prints on one page of each paper, with names as text and VAT by 
     expect(Math.abs(widths[0] - points)).toBeLessThan(2);
   }
 });
+
+test('work that is scheduled as the print dialog opens still runs', async ({ shop, visit, page }) => {
+  await shop.addProduct();
+  await shop.openRegister();
+  await page.addInitScript(() =>
+    window.addEventListener('beforeprint', () => queueMicrotask(() => (window.top.ranAfterPrint = true))),
+  );
+  await visit('/sale');
+  await page.getByTestId('quick-key').click();
+  await page.keyboard.press('F8');
+  await page.getByTestId('print-receipt').click();
+  await expect.poll(() => page.evaluate(() => window.ranAfterPrint)).toBe(true);
+});
